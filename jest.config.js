@@ -1,0 +1,49 @@
+/** Packages that are published as ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@mapbox',
+  '@noble',
+  '@rapideditor',
+  'flatbush',
+  'flatqueue',
+  'image-dimensions',
+  'immer',
+  'p-limit',
+  'p-timeout',
+  'react-redux',
+  'robust-predicates',
+  'splaytree',
+  'uuid',
+  'yocto-queue',
+];
+
+const transformIgnorePatterns = [
+  `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/phone/'],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/__tests__/phone/setup.js',
+      ],
+      testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
+      transformIgnorePatterns,
+    },
+  ],
+};
