@@ -1,11 +1,32 @@
 import type {Point} from '../claims/point';
-import type {CornerRow} from './tableSchema';
+import type {DatumShift} from './fixes/datumShifts';
+import type {CornerRow, GeoAxis, Layout, Unit} from './tableSchema';
 
 export type Origin = 'generic' | 'suriname_dutch';
 export type Axis = 'lat' | 'lng' | 'easting' | 'northing';
 
 /** The table-wide decisions (axis order, grid, fixes) that convert one row. */
-export type Interpretation = object;
+export interface Interpretation {
+  /** Parallel to `PageFacts.layouts`, completed from the rows' own letters. */
+  layouts: Layout[];
+  /** The layout of a row with no `layoutIndex`. */
+  typedLayout: Layout;
+  /** The unit of a row that is valid both as degrees and as metres. */
+  unit: Unit;
+  /** The decimal mark of the table's grid values, if any has decimals. */
+  gridDecimalMark: string | null;
+  isLetterOEast: boolean;
+  isSwapped: boolean;
+  /** The axes on which a value with no sign and no hemisphere is negative. */
+  negatedAxes: GeoAxis[];
+  zoneId: string | null;
+  /** True if `zoneId` overrides a zone printed in a row. */
+  isZoneChosen: boolean;
+  datumShift: DatumShift | null;
+}
+
+export type ParseError =
+  'missing' | 'notation' | 'subdivision' | 'range' | 'conflict';
 
 /** A converted row. `lat` or `lng` is null where the row cannot be converted. */
 export interface Corner {
@@ -14,6 +35,9 @@ export interface Corner {
   format: Point['format'] | null;
   /** The axis that each of the row's two values ends up on, after any swap. */
   axes: [Axis, Axis];
+  /** Absent for a converted row, a blank row and a row that lacks only a zone. */
+  error?: ParseError;
+  zoneId?: string;
 }
 
 /** An automatic fix. A reverted fix stays listed, so it can be applied again. */
@@ -27,21 +51,35 @@ export type Fix = {isReverted: boolean} & (
   | {kind: 'datum'; datumName: string; shiftM: number}
 );
 
-export type WarningKind =
-  | 'outlier'
-  | 'crossing'
-  | 'unparsed'
-  | 'area'
-  | 'gap'
-  | 'datum'
-  | 'grid'
-  | 'doubt';
+export type WarningDetail =
+  | {kind: 'unparsed'; error: ParseError}
+  | {kind: 'doubt'; subject: 'row' | 'zone' | 'datum' | 'heading'}
+  | {kind: 'outlier' | 'mismatch'; distanceM: number}
+  | {kind: 'crossing' | 'duplicate'; otherRowLabel: string}
+  | {kind: 'area'; statedAreaM2: number; areaM2: number}
+  | {kind: 'gap'; missingLabel: string}
+  | {kind: 'datum'; datumName: string; isAmbiguous: boolean}
+  | {kind: 'region'; countryCode: string}
+  | {kind: 'hemisphere'; axis: GeoAxis}
+  | {
+      kind:
+        | 'axisOrder'
+        | 'blurred'
+        | 'grid'
+        | 'noArea'
+        | 'repeatedLabel'
+        | 'sea'
+        | 'stray';
+    };
 
-export interface Warning {
-  kind: WarningKind;
+export type Warning = WarningDetail & {
   /** Absent when the warning concerns the whole table. */
   rowId?: string;
-}
+  /** The label of the row `rowId`, or its 1-based position if it has none. */
+  rowLabel?: string;
+};
+
+export type WarningKind = Warning['kind'];
 
 export interface ParcelOption {
   /** The parcel's title as printed; empty if it has none. */

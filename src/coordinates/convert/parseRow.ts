@@ -1,0 +1,57 @@
+import type {CornerRow, GeoAxis, Unit} from '../tableSchema';
+import {getDirectionAxis, getOtherAxis} from '../value/axisWords';
+import {parseValue} from '../value/parseValue';
+import type {ParsedValue} from '../value/parseValue';
+
+/** All that a row says by itself, before any table-wide decision. */
+export interface ParsedRow {
+  row: CornerRow;
+  values: [ParsedValue | null, ParsedValue | null];
+  /** Undefined if the values fit both units, or neither. */
+  unit: Unit | undefined;
+  /** The axis of the first value, according to the row's hemisphere letters. */
+  firstAxis: GeoAxis | undefined;
+}
+
+const MIN_GRID_VALUE_M = 10_000;
+
+export function isBlankRow({values, rawText}: CornerRow): boolean {
+  return values[0].trim() === '' && values[1].trim() === '' && rawText === '';
+}
+
+function detectUnit(values: readonly ParsedValue[]): Unit | undefined {
+  if (values.length === 0) {
+    return undefined;
+  }
+  const fitsMetres =
+    values.every(({metres, direction}) => metres && direction !== 'W') &&
+    values.some(({metres}) => metres && metres.magnitude >= MIN_GRID_VALUE_M);
+  if (!fitsMetres) {
+    return 'degrees';
+  }
+  const fitsDegrees = values.every(
+    ({angle}) => angle && angle.magnitude <= 180,
+  );
+  return fitsDegrees ? undefined : 'metres';
+}
+
+function detectFirstAxis(
+  first: ParsedValue | null,
+  second: ParsedValue | null,
+): GeoAxis | undefined {
+  if (first?.direction) {
+    return getDirectionAxis(first.direction);
+  }
+  return second?.direction && getOtherAxis(getDirectionAxis(second.direction));
+}
+
+export function parseRow(row: CornerRow): ParsedRow {
+  const first = parseValue(row.values[0]);
+  const second = parseValue(row.values[1]);
+  return {
+    row,
+    values: [first, second],
+    unit: detectUnit([first, second].filter(value => value !== null)),
+    firstAxis: detectFirstAxis(first, second),
+  };
+}

@@ -1,0 +1,1 @@
+export const WGS84_NAME = 'WGS84';

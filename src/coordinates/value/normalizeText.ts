@@ -1,0 +1,39 @@
+const NON_ASCII_PATTERN = /[^\t -~]/;
+
+/**
+ * Applied before NFKC, which would turn `º` into `o`, split `″` in two and
+ * join `①` to the number that follows it.
+ */
+const UNICODE_REPLACEMENTS: [RegExp, string][] = [
+  [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, ''],
+  [/ ?\u030a|[º˚⁰ᵒ∘◦]/g, '°'],
+  [/ \u0301|[’‘´′ʹʼ‛＇]/g, "'"],
+  [/[”“″ʺ˝„‟＂〃〞¨]/g, '"'],
+  [/[−‐‑‒–—―﹣]/g, '-'],
+  [/[①-⑳]/g, ' $& '],
+  [/(\d) ?度/g, '$1°'],
+  [/(\d) ?分/g, "$1'"],
+  [/(\d) ?秒/g, '$1"'],
+  [/[、，]/g, ', '],
+  [/。/g, '. '],
+];
+
+/** Maps every spelling of the degree, minute and second marks to `° ' "`. */
+export function normalizeText(text: string): string {
+  const composedText = NON_ASCII_PATTERN.test(text.replace(/°/g, ''))
+    ? UNICODE_REPLACEMENTS.reduce(
+        (result, [pattern, replacement]) =>
+          result.replace(pattern, replacement),
+        text,
+      ).normalize('NFKC')
+    : text;
+  return composedText.replace(/['`]{2}|`/g, mark => (mark === '`' ? "'" : '"'));
+}
+
+/** Lowercases `text` and removes its accents. */
+export function foldText(text: string): string {
+  const lowercaseText = text.toLowerCase();
+  return NON_ASCII_PATTERN.test(lowercaseText)
+    ? lowercaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+    : lowercaseText;
+}

@@ -1,0 +1,67 @@
+export type Notation =
+  /** `5°12'30"`, `5d12m30s`, `5.2°` */
+  | 'marked'
+  /** `5:12:30`, `5-12-30` */
+  | 'delimited'
+  /** `5.12.30` */
+  | 'dotted'
+  /** `5 12 30` */
+  | 'spaced'
+  /** `051230` */
+  | 'packed'
+  /** `5.2083`, `5` */
+  | 'decimal'
+  | 'metres';
+
+/** One reading of the tokens from `start` up to, but excluding, `end`. */
+export interface Numeral {
+  notation: Notation;
+  start: number;
+  end: number;
+  /** Unsigned degrees or metres. NaN if the minutes or seconds are invalid. */
+  magnitude: number;
+  /** 1 for degrees or metres alone, 2 with minutes, 3 with seconds. */
+  partCount: number;
+  /** The number of decimals in the last part. */
+  decimalCount: number;
+}
+
+const INTEGER_PATTERN = /^\d+$/;
+
+export function isInteger(text: string): boolean {
+  return INTEGER_PATTERN.test(text);
+}
+
+export function countIntegerDigits(text: string): number {
+  const markIndex = text.search(/[.,]/);
+  return markIndex < 0 ? text.length : markIndex;
+}
+
+/** Builds an angle from the text of its degrees, minutes and seconds. */
+export function createAngle(
+  notation: Notation,
+  parts: readonly string[],
+  start: number,
+  end: number,
+): Numeral {
+  let magnitude = 0;
+  let decimalCount = 0;
+  for (let index = 0; index < parts.length; index++) {
+    const part = parts[index];
+    const value = Number(part.replace(',', '.'));
+    const digitCount = countIntegerDigits(part);
+    const followsFraction = decimalCount > 0;
+    const isValid =
+      index === 0 || (value < 60 && digitCount <= 2 && !followsFraction);
+    magnitude += isValid ? value / 60 ** index : NaN;
+    decimalCount = Math.max(0, part.length - digitCount - 1);
+  }
+  return {
+    notation,
+    start,
+    end,
+    magnitude,
+    partCount: parts.length,
+    decimalCount,
+  };
+}
