@@ -23,3 +23,18 @@ export function measurePolygon(ring: readonly LatLng[]): {
   const {area = 0, perimeter} = polygon.Compute(false, true);
   return {areaM2: Math.abs(area), perimeterM: perimeter};
 }
+
+/** Returns the position `distanceM` metres from `origin` along `bearingDeg`. */
+export function computeDestination(
+  origin: LatLng,
+  bearingDeg: number,
+  distanceM: number,
+): LatLng {
+  const {lat2 = NaN, lon2 = NaN} = WGS84.Direct(
+    origin.lat,
+    origin.lng,
+    bearingDeg,
+    distanceM,
+  );
+  return {lat: lat2, lng: lon2};
+}

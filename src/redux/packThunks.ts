@@ -1,0 +1,5 @@
+import type {AppThunk} from './store';
+
+export function startOfflineMaps(): AppThunk {
+  return async () => {};
+}

@@ -1,0 +1,21 @@
+import type {SourcePhoto} from '../capture/sourcePhoto';
+import {selectClaims} from './claimsSlice';
+import type {AppThunk} from './store';
+
+/**
+ * Deletes the files of those `photos` that no record refers to. Never rejects:
+ * the record change has already succeeded, and an orphaned file loses no data.
+ */
+export function deleteUnusedPhotos(photos: SourcePhoto[]): AppThunk {
+  return async (_dispatch, getState, {services}) => {
+    const usedPhotos = selectClaims(getState()).flatMap(
+      claim => claim.source?.photos ?? [],
+    );
+    const usedIds = new Set(usedPhotos.map(photo => photo.id));
+    await Promise.allSettled(
+      photos
+        .filter(photo => !usedIds.has(photo.id))
+        .map(photo => services.fileStore.deletePath(photo.localPath)),
+    );
+  };
+}

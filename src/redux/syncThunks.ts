@@ -1,0 +1,5 @@
+import type {AppThunk} from './store';
+
+export function startSync(): AppThunk {
+  return async () => {};
+}
