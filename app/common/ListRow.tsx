@@ -1,0 +1,68 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../styles/layout';
+import {MIN_TOUCH_SIZE, spacing} from '../styles/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import type {IconName} from './Icon';
+import {Touchable} from './Touchable';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  /** Replaces the chevron of a pressable row. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  icon,
+  title,
+  detail,
+  accessory,
+  onPress,
+  isDestructive,
+  isDisabled,
+}: Props) {
+  const content = (
+    <>
+      <Icon
+        name={icon}
+        size={22}
+        color={isDestructive ? 'danger' : 'primary'}
+      />
+      <View style={layout.fill}>
+        <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>
+        {detail !== undefined && (
+          <AppText variant="detail" color="secondaryText">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {accessory ??
+        (onPress && <Icon name="chevron-forward" size={18} color="border" />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+});

@@ -1,0 +1,89 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout} from '../styles/layout';
+import {colors, radii, spacing} from '../styles/theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {Row} from './Row';
+
+interface Props extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** iOS cannot present another modal or a picker before this has been called. */
+  onHidden?: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+}
+
+/** A modal bottom sheet. Toasts draw beneath it, so show errors in its content. */
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}: Props) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      backdropOpacity={0.45}
+      backdropTransitionOutTiming={1}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      style={styles.modal}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
+        <View
+          style={[styles.sheet, {paddingBottom: insets.bottom + spacing.lg}]}>
+          <Row style={styles.header}>
+            <AppText role="heading" variant="title" style={layout.fill}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              color="secondaryText"
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: {padding: spacing.sm, paddingLeft: spacing.lg},
+  content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+});

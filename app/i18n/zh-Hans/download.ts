@@ -1,0 +1,3 @@
+import type {download as english} from '../en/download';
+
+export const download: typeof english = {};

@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from './theme';
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  /** For buttons that share a wrapping row. */
+  grow: {flexGrow: 1},
+  /** The content container of a screen's scroll view or list. */
+  scrollContent: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+  stack: {gap: spacing.sm},
+});
