@@ -1,0 +1,3 @@
+export function OfflineStatusTag(_props: {claimId: string}) {
+  return null;
+}

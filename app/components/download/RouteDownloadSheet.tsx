@@ -1,0 +1,6 @@
+export function RouteDownloadSheet(_props: {
+  claimId: string | null;
+  onClose: () => void;
+}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TileStorageSection() {
+  return null;
+}

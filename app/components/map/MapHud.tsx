@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Viewport} from '../../../src/map/types';
+import {IconButton} from '../../common/IconButton';
+import {Row} from '../../common/Row';
+import type {LocationState} from '../../common/useLocation';
+import {MIN_TOUCH_SIZE} from '../../styles/theme';
+import {OfflineBadge} from '../download/OfflineBadge';
+import {GpsPill} from './GpsPill';
+
+interface Props {
+  viewport: Viewport | null;
+  location: LocationState;
+  isTilted: boolean;
+  onToggleTilt: () => void;
+}
+
+export function MapHud({viewport, location, isTilted, onToggleTilt}: Props) {
+  const {t} = useTranslation();
+  return (
+    <Row style={styles.hud}>
+      <Row canWrap style={styles.pills}>
+        <OfflineBadge viewport={viewport} />
+        <GpsPill {...location} />
+      </Row>
+      <IconButton
+        isFloating
+        icon="layers-outline"
+        label={t('map.tilt')}
+        isOn={isTilted}
+        onPress={onToggleTilt}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  hud: {
+    alignItems: 'flex-start',
+    marginBottom: 'auto',
+    pointerEvents: 'box-none',
+  },
+  pills: {
+    flex: 1,
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,131 @@
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {createClaimSearch} from '../../../src/claims/search';
+import {selectClaims} from '../../../src/redux/claimsSlice';
+import {selectUnreadableRecordCount} from '../../../src/redux/storageSlice';
+import {AppText} from '../../common/AppText';
+import {Banner} from '../../common/Banner';
+import {Button} from '../../common/Button';
+import {EmptyState} from '../../common/EmptyState';
+import {IconButton} from '../../common/IconButton';
+import {Screen} from '../../common/Screen';
+import {SearchField} from '../../common/SearchField';
+import type {TabScreenProps} from '../../navigation/routes';
+import {useAppSelector} from '../../providers/storeHooks';
+import {layout} from '../../styles/layout';
+import {colors, spacing} from '../../styles/theme';
+import {RouteDownloadSheet} from '../download/RouteDownloadSheet';
+import {SyncConflictBanner} from '../sync/SyncConflictBanner';
+import {ClaimCard} from './ClaimCard';
+
+export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
+  const {t} = useTranslation();
+  const claims = useAppSelector(selectClaims);
+  const unreadableCount = useAppSelector(selectUnreadableRecordCount);
+  const [query, setQuery] = useState('');
+  const [downloadClaimId, setDownloadClaimId] = useState<string | null>(null);
+  const searchClaims = useMemo(() => createClaimSearch(claims), [claims]);
+  const matches = useMemo(() => searchClaims(query), [searchClaims, query]);
+  const openClaim = useCallback(
+    (claimId: string) => navigation.navigate('ClaimDetail', {claimId}),
+    [navigation],
+  );
+  const openScanner = () => navigation.navigate('ScanQr');
+
+  const emptyState =
+    claims.length === 0 ? (
+      <EmptyState
+        icon="location-outline"
+        title={t('markers.emptyTitle')}
+        message={t('markers.emptyMessage')}>
+        <Button
+          icon="camera-outline"
+          label={t('markers.capture')}
+          onPress={() => navigation.navigate('Capture')}
+        />
+        <Button
+          variant="secondary"
+          icon="qr-code-outline"
+          label={t('markers.scanFromColleague')}
+          onPress={openScanner}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="search"
+        title={t('markers.noMatchTitle')}
+        message={t('markers.noMatchMessage')}
+      />
+    );
+
+  return (
+    <Screen
+      isTab
+      title={t('common.tabs.Markers')}
+      headerActions={
+        <IconButton
+          icon="qr-code-outline"
+          label={t('markers.scan')}
+          onPress={openScanner}
+        />
+      }>
+      {(claims.length > 0 || unreadableCount > 0) && (
+        <View style={styles.toolbar}>
+          <SearchField
+            label={t('markers.search')}
+            query={query}
+            onChange={setQuery}
+          />
+          {unreadableCount > 0 && (
+            <Banner
+              tone="warning"
+              message={t('markers.unreadableRecords', {count: unreadableCount})}
+            />
+          )}
+          <SyncConflictBanner />
+        </View>
+      )}
+      <FlatList
+        data={matches}
+        keyExtractor={claim => claim.id}
+        renderItem={({item}) => (
+          <ClaimCard
+            claim={item}
+            onOpen={openClaim}
+            onDownload={setDownloadClaimId}
+          />
+        )}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={layout.scrollContent}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={
+          matches.length > 0 ? (
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              style={styles.hint}>
+              {t('markers.longPressHint')}
+            </AppText>
+          ) : null
+        }
+      />
+      <RouteDownloadSheet
+        claimId={downloadClaimId}
+        onClose={() => setDownloadClaimId(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+  },
+  hint: {textAlign: 'center'},
+});

@@ -1,0 +1,3 @@
+export function SyncConflictBanner() {
+  return null;
+}
