@@ -1,0 +1,41 @@
+import type {BoundingBox} from '../../geo/types';
+import {getRow, listColumnTiles, projectToGrid} from './tile';
+import type {Tile} from './tile';
+
+/** Returns the box's range of tiles at each zoom from 0 to `maxZoom`. */
+function listTileRanges(
+  [west, south, east, north]: BoundingBox,
+  maxZoom: number,
+) {
+  return Array.from({length: maxZoom + 1}, (_, z) => {
+    const northWest = projectToGrid({lat: north, lng: west}, z);
+    const southEast = projectToGrid({lat: south, lng: east}, z);
+    const minX = Math.floor(northWest.x);
+    return {
+      z,
+      minX,
+      columnCount: Math.min(2 ** z, Math.floor(southEast.x) - minX + 1),
+      minY: getRow(northWest.y, z),
+      maxY: getRow(southEast.y, z),
+    };
+  });
+}
+
+/** Counts what `listBoxTiles` returns, in time independent of the box's size. */
+export function countBoxTiles(bbox: BoundingBox, maxZoom: number): number {
+  return listTileRanges(bbox, maxZoom).reduce(
+    (count, {columnCount, minY, maxY}) =>
+      count + columnCount * (maxY - minY + 1),
+    0,
+  );
+}
+
+/** Lists the tiles that overlap `bbox`, from zoom 0 up to `maxZoom`. */
+export function listBoxTiles(bbox: BoundingBox, maxZoom: number): Tile[] {
+  return listTileRanges(bbox, maxZoom).flatMap(
+    ({z, minX, columnCount, minY, maxY}) =>
+      Array.from({length: columnCount}, (_, index) =>
+        listColumnTiles({z, x: minX + index}, minY, maxY),
+      ).flat(),
+  );
+}

@@ -1,0 +1,67 @@
+import type {LatLng} from '../../geo/types';
+import {projectLatitude, unprojectLatitude} from '../../map/projection';
+
+/** The tiles of one `z` and `x`, which share a directory. */
+export interface TileColumn {
+  z: number;
+  x: number;
+}
+
+export interface Tile extends TileColumn {
+  y: number;
+}
+
+/** A position in tile units. `x` is not wrapped at the antimeridian. */
+export interface GridPoint {
+  x: number;
+  y: number;
+}
+
+/** The grid width at zoom 22, the highest that a provider may declare. */
+const MAX_GRID_SIZE = 2 ** 22;
+
+/** Returns an integer that identifies the tile, for use in sets. */
+export function getTileKey({z, x, y}: Tile): number {
+  return (z * MAX_GRID_SIZE + x) * MAX_GRID_SIZE + y;
+}
+
+export function projectToGrid({lat, lng}: LatLng, z: number): GridPoint {
+  return {
+    x: (0.5 + lng / 360) * 2 ** z,
+    y: (0.5 - projectLatitude(lat) / 360) * 2 ** z,
+  };
+}
+
+export function unprojectFromGrid({x, y}: GridPoint, z: number): LatLng {
+  return {
+    lat: unprojectLatitude((0.5 - y / 2 ** z) * 360),
+    lng: (x / 2 ** z - 0.5) * 360,
+  };
+}
+
+/** Returns the row that contains `y`, clamped to the grid. */
+export function getRow(y: number, z: number): number {
+  return Math.max(0, Math.min(2 ** z - 1, Math.floor(y)));
+}
+
+/** Lists the tiles of an unwrapped column between two grid ordinates. */
+export function listColumnTiles(
+  {z, x}: TileColumn,
+  minY: number,
+  maxY: number,
+): Tile[] {
+  const gridSize = 2 ** z;
+  const wrappedX = ((x % gridSize) + gridSize) % gridSize;
+  const lastRow = getRow(maxY, z);
+  const tiles: Tile[] = [];
+  for (let y = getRow(minY, z); y <= lastRow; y++) {
+    tiles.push({z, x: wrappedX, y});
+  }
+  return tiles;
+}
+
+export function deduplicateTiles(tiles: Tile[]): Tile[] {
+  const tilesByKey = new Map<number, Tile>();
+  tiles.forEach(tile => tilesByKey.set(getTileKey(tile), tile));
+  return [...tilesByKey.values()];
+}
