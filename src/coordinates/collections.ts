@@ -62,3 +62,18 @@ export function createLazy<Value>(create: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= create());
 }
+
+/** Splits `items` into runs, between each two neighbours for which `isBreak` holds. */
+export function splitWhere<Item>(
+  items: readonly Item[],
+  isBreak: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const runs: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index === 0 || isBreak(items[index - 1], item)) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(item);
+  });
+  return runs;
+}

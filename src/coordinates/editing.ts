@@ -1,7 +1,7 @@
 import type {Point} from '../claims/point';
 import {hasPosition} from './convert/convertRow';
 import type {Derivation} from './derivationTypes';
-import {selectParcel} from './selectParcel';
+import {selectParcel} from './parcel/selectParcel';
 import {parseLabels} from './table/labelSequence';
 import {DEFAULT_CHOICES, EMPTY_TABLE} from './tableSchema';
 import type {CornerRow, CornerTable, UserChoices} from './tableSchema';

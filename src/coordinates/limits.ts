@@ -1,7 +1,39 @@
+import {MAX_POINT_COUNT} from '../claims/point';
 import {CodedError} from '../util/errors';
 
 export const MAX_TEXT_BYTES = 2 * 1024 * 1024;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 export class InputLimitError extends CodedError<
   'textTooLarge' | 'tooManyCorners'
 > {}
+
+function countUtf8Bytes(text: string): number {
+  let byteCount = 0;
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    byteCount += 1 + Number(code >= 0x80) + Number(code >= 0x800);
+  }
+  return byteCount;
+}
+
+export function assertTextSize(text: string): void {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_TEXT_BYTES) {
+    return;
+  }
+  if (text.length > MAX_TEXT_BYTES || countUtf8Bytes(text) > MAX_TEXT_BYTES) {
+    throw new InputLimitError(
+      'textTooLarge',
+      `text of length ${text.length} exceeds ${MAX_TEXT_BYTES} bytes`,
+    );
+  }
+}
+
+export function assertCornerCount(cornerCount: number): void {
+  if (cornerCount > MAX_POINT_COUNT) {
+    throw new InputLimitError(
+      'tooManyCorners',
+      `cornerCount ${cornerCount} exceeds ${MAX_POINT_COUNT}`,
+    );
+  }
+}

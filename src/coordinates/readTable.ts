@@ -4,8 +4,8 @@ import type {ParsedRow} from './convert/parseRow';
 import {isGridRow} from './convert/rowLayout';
 import type {Interpretation} from './derivationTypes';
 import {resolveZone} from './grid/resolveZone';
-import {selectParcel} from './selectParcel';
-import type {ParcelSelection} from './selectParcel';
+import {selectParcel} from './parcel/selectParcel';
+import type {ParcelSelection} from './parcel/selectParcel';
 import type {CornerTable, PageFacts, UserChoices} from './tableSchema';
 
 /** The chosen parcel, parsed and taken literally: the input of the fixes. */

@@ -1,52 +1,142 @@
 import type {Transcript} from '../../reading/transcript';
+import {mergeStatements, readPageFacts} from '../facts/readPageFacts';
+import {createHeading} from '../heading/readHeading';
+import {assertCornerCount} from '../limits';
+import {getOpenParcel, removeOverlap} from '../parcel/continueTable';
+import {groupParcels} from '../parcel/groupParcels';
+import type {ParcelGroup} from '../parcel/groupParcels';
+import {splitSegments} from '../parcel/splitSegments';
+import {scanPage} from '../scan/scanPage';
+import type {
+  CornerRow,
+  CornerTable,
+  Layout,
+  Parcel,
+  Statements,
+} from '../tableSchema';
 import {getNextRowNumber} from '../editing';
-import type {CornerTable, Layout} from '../tableSchema';
-import {parseValue} from '../value/parseValue';
-import {tokenizeCells} from '../value/tokenize';
+import type {Entry} from './entry';
+import {extractEntries} from './extractEntries';
 
-/** Appends the rows of a table that has one value, or one part of it, a cell. */
+function isSameLayout(a: Layout, b: Layout): boolean {
+  return (
+    a.firstAxis === b.firstAxis &&
+    a.isOrderAssumed === b.isOrderAssumed &&
+    a.lat === b.lat &&
+    a.lng === b.lng &&
+    a.unit === b.unit
+  );
+}
+
+/** Returns the index of `layout` in `layouts`, adding it if it is new. */
+function internLayout(layouts: Layout[], layout: Layout): number {
+  const index = layouts.findIndex(other => isSameLayout(other, layout));
+  return index < 0 ? layouts.push(layout) - 1 : index;
+}
+
+function createRow(
+  entry: Entry,
+  keys: Pick<CornerRow, 'id' | 'layoutIndex' | 'parcelIndex'>,
+  photoId: string | undefined,
+): CornerRow {
+  const {label, values, rawText, checkValues, isDoubtful, isStray, lead} =
+    entry;
+  const {cells, tokens} = entry.source.line;
+  const {region} = cells[tokens[lead.end]?.cellIndex ?? 0];
+  return {
+    ...keys,
+    label,
+    values,
+    rawText,
+    ...(checkValues && {checkValues}),
+    ...(isDoubtful && {isDoubtful}),
+    ...(isStray && {isStray}),
+    ...(photoId !== undefined && {photoId}),
+    ...(region && {region}),
+  };
+}
+
+/** Gives each parcel the statements from the previous parcel's last row to its own. */
+function updateParcels(
+  earlierParcels: readonly Parcel[],
+  groups: readonly ParcelGroup[],
+  lineStatements: readonly Statements[],
+): Parcel[] {
+  let start = 0;
+  const pageParcels = groups.map(({name, isClosed, entries}, index) => {
+    const end =
+      index === groups.length - 1
+        ? lineStatements.length
+        : (entries.at(-1)?.source.index ?? -1) + 1;
+    const statements = lineStatements.slice(start, end);
+    start = end;
+    return {
+      ...mergeStatements(
+        index === 0 ? [...earlierParcels.slice(-1), ...statements] : statements,
+      ),
+      name,
+      isClosed,
+    };
+  });
+  return [...earlierParcels.slice(0, -1), ...pageParcels];
+}
+
+/**
+ * Returns `table` with the rows and facts of one more page.
+ * @throws InputLimitError with code `tooManyCorners`.
+ */
 export function appendTranscript(
   table: CornerTable,
   transcript: Transcript,
   photoId?: string,
 ): CornerTable {
+  const layouts = [...table.facts.layouts];
+  const lastLayoutIndex = table.rows
+    .filter(row => row.layoutIndex !== undefined)
+    .pop()?.layoutIndex;
+  const lines = scanPage(
+    transcript,
+    lastLayoutIndex === undefined
+      ? undefined
+      : createHeading(layouts[lastLayoutIndex]),
+  );
+  const entries = removeOverlap(extractEntries(lines), table);
+  const groups = groupParcels(
+    splitSegments(entries, lines),
+    getOpenParcel(table),
+  );
+
   const rows = [...table.rows];
-  const layouts: Layout[] =
-    table.facts.layouts.length > 0 ? [...table.facts.layouts] : [{}];
+  const firstParcelIndex = Math.max(0, table.facts.parcels.length - 1);
   let rowNumber = getNextRowNumber(table);
-  for (const {cells, region} of transcript.lines) {
-    const texts = cells.map(cell => cell.text);
-    const width = texts.length >= 6 ? 3 : 1;
-    const start = texts.length > 2 * width ? 1 : 0;
-    const values: [string, string] = [
-      texts.slice(start, start + width).join(' '),
-      texts.slice(start + width, start + 2 * width).join(' '),
-    ];
-    const words = tokenizeCells(texts).flatMap(token => token.axisWord ?? []);
-    if (texts.length >= 2 && values.some(parseValue)) {
-      rows.push({
-        id: String(rowNumber++),
-        label: start ? texts[0] : '',
-        values,
-        rawText: texts.join('  '),
-        isDoubtful: cells.some(cell => cell.isDoubtful),
-        photoId,
-        region,
-        layoutIndex: layouts.length - 1,
-      });
-    } else if (texts.length >= 2 && words.length >= 2) {
-      layouts.push({
-        firstAxis: words[0].axis,
-        ...Object.fromEntries(words.map(word => [word.axis, word.direction])),
-      });
+  groups.forEach((group, groupIndex) => {
+    for (const entry of group.entries) {
+      const layoutIndex = internLayout(layouts, entry.layout);
+      rows.push(
+        createRow(
+          entry,
+          {
+            id: String(rowNumber++),
+            layoutIndex,
+            parcelIndex: firstParcelIndex + groupIndex,
+          },
+          photoId,
+        ),
+      );
     }
-  }
-  const flags = transcript.isBlurred
-    ? [...table.facts.flags, 'blurred' as const]
-    : table.facts.flags;
+  });
+  assertCornerCount(rows.length);
+
+  const {lineStatements, ...facts} = readPageFacts(
+    table.facts,
+    lines,
+    entries,
+    Boolean(transcript.isBlurred),
+  );
+  const parcels = updateParcels(table.facts.parcels, groups, lineStatements);
   return {
     rows,
-    facts: {...table.facts, layouts, flags},
+    facts: {...facts, layouts, parcels},
     issuedIdCount: rowNumber - 1,
   };
 }

@@ -29,10 +29,6 @@ function getSeriesKey(prefix: string): string {
   return prefix.replace(/[ .-]/g, '').toUpperCase();
 }
 
-export function isRomanNumeral(text: string): boolean {
-  return ROMAN_NUMERALS.indexOf(text) > 0;
-}
-
 export function parseLabel(label: string): SequenceLabel | null {
   const numbered = NUMBERED_PATTERN.exec(label);
   if (numbered) {
@@ -73,5 +69,14 @@ export function parseLabels(
           formatOrdinal: ordinal => ROMAN_NUMERALS[ordinal] ?? String(ordinal),
         }
       : parseLabel(label),
+  );
+}
+
+export function isNextLabel(label: string, nextLabel: string): boolean {
+  const [current, next] = parseLabels([label, nextLabel]);
+  return (
+    current !== null &&
+    current.series === next?.series &&
+    next.ordinal === current.ordinal + 1
   );
 }

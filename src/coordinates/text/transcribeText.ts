@@ -1,19 +1,64 @@
-import type {Transcript} from '../../reading/transcript';
-import {InputLimitError, MAX_TEXT_BYTES} from '../limits';
+import type {Transcript, TranscriptCell} from '../../reading/transcript';
+import {assertTextSize} from '../limits';
+import {detectCsvFieldCount} from './detectCsv';
+import {splitFields} from './splitFields';
+import type {Delimiter} from './splitFields';
 
-export function transcribeText(text: string): Transcript {
-  if (text.length > MAX_TEXT_BYTES) {
-    throw new InputLimitError(
-      'textTooLarge',
-      `text exceeds ${MAX_TEXT_BYTES} bytes`,
-    );
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
+const ALIGNED_CELL_PATTERN = /(\s{2,})/;
+const QUOTED_CSV_PATTERN = /^"[^"]*",|,"[^"]*"$/;
+
+function chooseDelimiter(
+  line: string,
+  csvFieldCount: number | undefined,
+): Delimiter | undefined {
+  if (line.includes('\t')) {
+    return '\t';
   }
+  if (line.includes('|')) {
+    return '|';
+  }
+  if (/;\S/.test(line)) {
+    return ';';
+  }
+  const isCsv =
+    QUOTED_CSV_PATTERN.test(line) ||
+    (csvFieldCount !== undefined &&
+      splitFields(line, ',').length === csvFieldCount);
+  return isCsv ? ',' : undefined;
+}
+
+/** Spans count fields on a delimited line, and characters on an aligned one. */
+function splitCells(
+  line: string,
+  delimiter: Delimiter | undefined,
+): TranscriptCell[] {
+  const cells: TranscriptCell[] = [];
+  let left = 0;
+  for (const field of delimiter
+    ? splitFields(line, delimiter)
+    : line.split(ALIGNED_CELL_PATTERN)) {
+    const right = left + (delimiter ? 1 : field.length);
+    const text = field.trim();
+    if (text !== '') {
+      cells.push({text, span: {left, right}});
+    }
+    left = right;
+  }
+  return cells;
+}
+
+/**
+ * Splits pasted text into lines and cells.
+ * @throws InputLimitError with code `textTooLarge`.
+ */
+export function transcribeText(text: string): Transcript {
+  assertTextSize(text);
+  const lines = text.replace(/\*\*/g, '').split(LINE_BREAK_PATTERN);
+  const csvFieldCount = detectCsvFieldCount(lines);
   return {
-    lines: text.split(/\r\n?|\n/).map(line => ({
-      cells: line
-        .split(/[\t;|]| {2,}/)
-        .map(cell => ({text: cell.trim()}))
-        .filter(cell => cell.text !== ''),
+    lines: lines.map(line => ({
+      cells: splitCells(line, chooseDelimiter(line, csvFieldCount)),
     })),
   };
 }

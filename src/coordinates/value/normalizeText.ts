@@ -1,4 +1,4 @@
-const NON_ASCII_PATTERN = /[^\t -~]/;
+const SPECIAL_CHARACTER_PATTERN = /[^\t -~°]/;
 
 /**
  * Applied before NFKC, which would turn `º` into `o`, split `″` in two and
@@ -20,7 +20,7 @@ const UNICODE_REPLACEMENTS: [RegExp, string][] = [
 
 /** Maps every spelling of the degree, minute and second marks to `° ' "`. */
 export function normalizeText(text: string): string {
-  const composedText = NON_ASCII_PATTERN.test(text.replace(/°/g, ''))
+  const composedText = SPECIAL_CHARACTER_PATTERN.test(text)
     ? UNICODE_REPLACEMENTS.reduce(
         (result, [pattern, replacement]) =>
           result.replace(pattern, replacement),
@@ -30,10 +30,13 @@ export function normalizeText(text: string): string {
   return composedText.replace(/['`]{2}|`/g, mark => (mark === '`' ? "'" : '"'));
 }
 
+export function removeAccents(text: string): string {
+  return SPECIAL_CHARACTER_PATTERN.test(text)
+    ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
+    : text;
+}
+
 /** Lowercases `text` and removes its accents. */
 export function foldText(text: string): string {
-  const lowercaseText = text.toLowerCase();
-  return NON_ASCII_PATTERN.test(lowercaseText)
-    ? lowercaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
-    : lowercaseText;
+  return removeAccents(text.toLowerCase());
 }

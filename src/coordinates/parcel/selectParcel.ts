@@ -1,5 +1,5 @@
-import {groupBy} from './collections';
-import type {ParcelOption} from './derivationTypes';
+import {groupBy} from '../collections';
+import type {ParcelOption} from '../derivationTypes';
 import type {
   CornerRow,
   CornerTable,
@@ -7,7 +7,7 @@ import type {
   Parcel,
   Statements,
   UserChoices,
-} from './tableSchema';
+} from '../tableSchema';
 
 export interface ParcelSelection {
   rows: CornerRow[];

@@ -1,0 +1,100 @@
+import type {
+  PageRegion,
+  TranscriptCell,
+  TranscriptLine,
+} from '../../reading/transcript';
+import {tokenizeCells} from '../value/tokenize';
+import type {Token} from '../value/tokenize';
+
+export interface Cell extends TranscriptCell {
+  /** The region of the printed line that the cell is on. */
+  region: PageRegion | undefined;
+  startsLine: boolean;
+}
+
+/** A printed line, or the wrapped lines of one paragraph. */
+export interface Line {
+  cells: Cell[];
+  tokens: Token[];
+  isProse: boolean;
+}
+
+/** The tokens from `start` up to, but excluding, `end`. */
+export interface TokenRange {
+  start: number;
+  end: number;
+}
+
+const MIN_PROSE_LETTER_COUNT = 20;
+const LETTERS_PER_IDEOGRAPH = 2;
+
+export function isIdeograph(token: Token): boolean {
+  return token.type === 'word' && token.text >= '\u4e00';
+}
+
+/** A row with a long remark is not prose: its numbers have cells of their own. */
+function detectProse(
+  cells: readonly Cell[],
+  tokens: readonly Token[],
+): boolean {
+  const letterCounts = cells.map(() => 0);
+  for (const token of tokens) {
+    if (token.type === 'word' && !token.axisWord) {
+      letterCounts[token.cellIndex] += isIdeograph(token)
+        ? LETTERS_PER_IDEOGRAPH
+        : token.text.length;
+    }
+  }
+  return (
+    letterCounts.some(count => count >= MIN_PROSE_LETTER_COUNT) &&
+    letterCounts.filter(count => count === 0).length < 2
+  );
+}
+
+export function createLine(cells: Cell[]): Line {
+  const tokens = tokenizeCells(cells.map(cell => cell.text));
+  return {cells, tokens, isProse: detectProse(cells, tokens)};
+}
+
+export function readLine({cells, region}: TranscriptLine): Line {
+  return createLine(
+    cells.map(({text, isDoubtful, span}, index) => ({
+      text,
+      isDoubtful,
+      span,
+      region,
+      startsLine: index === 0,
+    })),
+  );
+}
+
+export function getLineText({cells}: Line): string {
+  return cells.map(cell => cell.text).join('  ');
+}
+
+export function getRangeCells(
+  {cells, tokens}: Line,
+  {start, end}: TokenRange,
+): Cell[] {
+  return cells.slice(tokens[start].cellIndex, tokens[end - 1].cellIndex + 1);
+}
+
+export function startsPrintedLine(
+  {cells, tokens}: Line,
+  tokenIndex: number,
+): boolean {
+  const {gap, cellIndex} = tokens[tokenIndex];
+  return gap === 'cell' && cells[cellIndex].startsLine;
+}
+
+/** True for an empty line and for a rule such as `-----`. */
+export function isBlankLine({tokens}: Line): boolean {
+  return tokens.every(token => token.type === 'symbol' && token.text !== '?');
+}
+
+export function countDigits(tokens: readonly Token[]): number {
+  return tokens.reduce(
+    (count, {type, text}) => count + (type === 'number' ? text.length : 0),
+    0,
+  );
+}

@@ -1,0 +1,119 @@
+import type {Direction, GeoAxis} from '../tableSchema';
+import type {AxisWord} from '../value/axisWords';
+import type {Token} from '../value/tokenize';
+import {isFiller} from './vocabulary';
+
+/** The axis words on one side of a number, such as `Long. W` or `X =`. */
+export interface Affix {
+  axis: GeoAxis;
+  direction: Direction | undefined;
+  /** True for a bare compass word, which may also be a label or part of a bearing. */
+  isCompass: boolean;
+  /** The index of the word that is farthest from the number. */
+  outerIndex: number;
+  /** From 0, joined to the number, upwards. */
+  distance: number;
+}
+
+const GAP_DISTANCES = {none: 0, space: 1, cell: 2};
+const MAX_TOKEN_COUNT = 8;
+
+/** Rejects letters that are ordinary words here: `e` and `y` (and), `o` (the), `Z` (height). */
+function getAxisWord(
+  tokens: readonly Token[],
+  index: number,
+): AxisWord | undefined {
+  const {text, gap, axisWord} = tokens[index];
+  if (!axisWord || text.length > 1) {
+    return axisWord;
+  }
+  const next: Token | undefined = tokens[index + 1];
+  if ('eoxy'.includes(text)) {
+    return !next ||
+      gap === 'none' ||
+      next.gap !== 'space' ||
+      '=:'.includes(next.text)
+      ? axisWord
+      : undefined;
+  }
+  const isHeight =
+    'zZ'.includes(text) &&
+    tokens
+      .slice(Math.max(0, index - MAX_TOKEN_COUNT), index)
+      .some(token => token.axisWord?.kind === 'variable');
+  return isHeight ? undefined : axisWord;
+}
+
+/** True for the commas of `4007.38,N,07407.38,W`. */
+function isFieldComma(tokens: readonly Token[], index: number): boolean {
+  return (
+    tokens[index].text === ',' &&
+    tokens[index + 1]?.gap === 'none' &&
+    (tokens[index + 2]?.text ?? ',') === ','
+  );
+}
+
+function readAffix(
+  tokens: readonly Token[],
+  firstIndex: number,
+  step: 1 | -1,
+): Affix | undefined {
+  let affix: Affix | undefined;
+  let hasAxisName = false;
+  for (
+    let count = 0, index = firstIndex;
+    count < MAX_TOKEN_COUNT && index >= 0 && index < tokens.length;
+    count++, index += step
+  ) {
+    const word = getAxisWord(tokens, index);
+    if (!word) {
+      if (isFiller(tokens[index]) || isFieldComma(tokens, index)) {
+        continue;
+      }
+      break;
+    }
+    if (
+      affix &&
+      (word.axis !== affix.axis ||
+        (word.direction ? affix.direction : hasAxisName))
+    ) {
+      break;
+    }
+    hasAxisName ||= !word.direction;
+    affix = {
+      axis: word.axis,
+      direction: word.direction ?? affix?.direction,
+      isCompass: !affix && word.kind === 'compass',
+      outerIndex: index,
+      distance: affix?.distance ?? measureDistance(tokens, index, step),
+    };
+  }
+  return affix;
+}
+
+/** A word before `:` or `=` belongs to the number that follows it. */
+function measureDistance(
+  tokens: readonly Token[],
+  index: number,
+  step: 1 | -1,
+): number {
+  const next: Token | undefined = tokens[index + 1];
+  if (next?.text === ':' || next?.text === '=') {
+    return step === 1 ? 3 : 0;
+  }
+  return GAP_DISTANCES[step === 1 ? tokens[index].gap : next.gap];
+}
+
+export function readPrefix(
+  tokens: readonly Token[],
+  start: number,
+): Affix | undefined {
+  return readAffix(tokens, start - 1, -1);
+}
+
+export function readSuffix(
+  tokens: readonly Token[],
+  end: number,
+): Affix | undefined {
+  return readAffix(tokens, end, 1);
+}

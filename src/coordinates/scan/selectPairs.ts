@@ -1,0 +1,131 @@
+import {findMinBy} from '../collections';
+import {readZone} from '../value/parseValue';
+import type {PairCandidate} from './findPairCandidates';
+import {getNotationKey} from './scoreConsensus';
+import {scoreAngle} from './scorePair';
+
+export interface LineContext {
+  /** The line directly follows a heading of coordinates, or one of its rows. */
+  isUnderHeading: boolean;
+  /** The heading names bearings, and no latitude or longitude. */
+  areAnglesBearings: boolean;
+  /** No other line on the page holds two adjacent numbers. */
+  isOnlyLine: boolean;
+}
+
+const MAX_NEIGHBOR_DISTANCE_M = 60_000;
+const MIN_DISTINCTIVE_ANGLE_SCORE = 3.5;
+const MIN_EXTRA_COLUMN_SCORE = 8.5;
+
+/** True if the pair is a position whatever surrounds it. */
+function isSelfEvident({values, unit, line, start}: PairCandidate): boolean {
+  const hasAxisWords = values.every(value => value.axis);
+  if (unit === 'metres') {
+    return hasAxisWords || readZone(line.tokens, start - 2) !== undefined;
+  }
+  const scores = values.map(value => scoreAngle(value.numeral));
+  return hasAxisWords
+    ? Math.max(...scores) > 0
+    : Math.min(...scores) >= MIN_DISTINCTIVE_ANGLE_SCORE;
+}
+
+function isWholeNumberPair({values, unit}: PairCandidate): boolean {
+  return (
+    unit === 'degrees' && values.every(value => scoreAngle(value.numeral) < 1)
+  );
+}
+
+function isPlausible(pair: PairCandidate, context: LineContext): boolean {
+  const {line, values, unit, start, end} = pair;
+  if (unit === 'degrees' && context.areAnglesBearings) {
+    return values.every(value => value.axis && value.end > value.numeral.end);
+  }
+  if (isSelfEvident(pair)) {
+    return true;
+  }
+  const hasNeighbor = pair.neighborDistanceM <= MAX_NEIGHBOR_DISTANCE_M;
+  if (line.isProse) {
+    return hasNeighbor && pair.score >= MIN_EXTRA_COLUMN_SCORE;
+  }
+  const endsLine = end >= line.tokens.length - 1;
+  if (isWholeNumberPair(pair)) {
+    return (
+      (context.isOnlyLine && start === 0 && endsLine) ||
+      (context.isUnderHeading &&
+        (hasNeighbor || line.cells.length > 1) &&
+        start <= 2)
+    );
+  }
+  return (
+    hasNeighbor || context.isUnderHeading || (context.isOnlyLine && endsLine)
+  );
+}
+
+/** A further pair on the line is a second table, or the corner in another notation. */
+function canAccompany(pair: PairCandidate, best: PairCandidate): boolean {
+  if (pair === best || isSelfEvident(pair)) {
+    return true;
+  }
+  const isLikeBest =
+    getNotationKey(pair) === getNotationKey(best) &&
+    pair.values.every(
+      ({numeral}, index) =>
+        Math.abs(numeral.magnitude - best.values[index].numeral.magnitude) <
+        (pair.unit === 'metres' ? 200_000 : 2),
+    );
+  return (
+    isLikeBest ||
+    (pair.score >= MIN_EXTRA_COLUMN_SCORE &&
+      pair.neighborDistanceM <= MAX_NEIGHBOR_DISTANCE_M)
+  );
+}
+
+/**
+ * Weighted interval scheduling. Scores are squared, so that one good pair
+ * outweighs the two poor ones that each take half of it.
+ */
+function selectDisjointPairs(pairs: readonly PairCandidate[]): PairCandidate[] {
+  interface Selection {
+    weight: number;
+    last?: {pair: PairCandidate; before: Selection};
+  }
+  const sortedPairs = [...pairs].sort((a, b) => a.end - b.end);
+  const selections: Selection[] = [{weight: 0}];
+  sortedPairs.forEach((pair, index) => {
+    let disjointCount = index;
+    while (
+      disjointCount > 0 &&
+      sortedPairs[disjointCount - 1].end > pair.start
+    ) {
+      disjointCount--;
+    }
+    const before = selections[disjointCount];
+    const weight = before.weight + Math.max(pair.score, 0.1) ** 2;
+    selections.push(
+      weight > selections[index].weight
+        ? {weight, last: {pair, before}}
+        : selections[index],
+    );
+  });
+  const selected: PairCandidate[] = [];
+  for (
+    let {last} = selections[sortedPairs.length];
+    last;
+    last = last.before.last
+  ) {
+    selected.push(last.pair);
+  }
+  return selected.reverse();
+}
+
+/** Returns the positions on one line, left to right. */
+export function selectPairs(
+  candidates: readonly PairCandidate[],
+  context: LineContext,
+): PairCandidate[] {
+  const plausible = candidates.filter(pair => isPlausible(pair, context));
+  const best = findMinBy(plausible, pair => -pair.score);
+  return best && plausible.length > 1
+    ? selectDisjointPairs(plausible.filter(pair => canAccompany(pair, best)))
+    : plausible;
+}

@@ -1,0 +1,59 @@
+import {foldText} from '../value/normalizeText';
+import type {Token} from '../value/tokenize';
+
+/** Returns a test for the tokens that are one of the space-separated `spellings`. */
+function createMatcher(
+  ...spellings: string[]
+): (token: Token | undefined) => boolean {
+  const words = new Set(spellings.join(' ').split(' '));
+  return token =>
+    token !== undefined &&
+    token.type !== 'number' &&
+    words.has(foldText(token.text));
+}
+
+/** May stand between a value and its axis word. */
+export const isFiller = createMatcher(
+  '. : = ( ) [ ] m mts metres meters metros de of du di 为 米',
+);
+
+/** May stand between the two values of a position. */
+export const isConjunction = createMatcher('and by en et y e dan x 和');
+
+/** Follows a number that is not a coordinate. */
+export const isQuantityUnit = createMatcher(
+  '% km kms ha has hectare hectares hectareas hektar acres ft feet miles kg usd',
+);
+
+export const isMetreUnit = createMatcher(
+  'm mt mts metre metres meter meters metro metros 米',
+);
+
+export const isBearingWord = createMatcher(
+  'bearing bearings azimuth azimuths angle declination',
+  'azimut azimute azimutes rumbo rumbos rumo angulo gisement declinaison',
+  'richting koers hoek arah sudut 角',
+);
+
+export const isQuantityWord = createMatcher(
+  'distance distancia afstand jarak elevation altitude altitud cota hoogte',
+  'tel telephone phone fax scale schaal escala echelle skala',
+);
+
+/** Precedes the name of a corner. */
+export const isCornerWord = createMatcher(
+  'point corner beacon pillar post peg station vertex waypoint pt',
+  'punt hoekpunt sommet borne punto vertice hito mojon esquina ponto marco titik patok 点',
+);
+
+/** Precedes the name of a parcel. */
+export const isParcelWord = createMatcher(
+  'parcel block area lot plot polygon part portion sector claim tract zone concession site',
+  'perceel blok gebied terrein deel concessie parcelle bloc perimetre secteur polygone partie',
+  'parcela bloque lote poligono zona concesion bloco gleba poligonal setor wilayah',
+);
+
+/** Stands between a corner or parcel word and the name itself. */
+export const isNumberSign = createMatcher(
+  'n° n.° no nr num numero number nomor . : # ~ " \' ( « -',
+);

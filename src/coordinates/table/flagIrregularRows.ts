@@ -1,0 +1,61 @@
+import {findMode} from '../collections';
+import type {Entry} from './entry';
+
+const MIN_ROW_COUNT = 3;
+const MIN_UNIFORM_SHARE = 0.7;
+
+function getPattern({numerals}: Entry): string {
+  return numerals
+    .map(({partCount, decimalCount}) => `${partCount}.${decimalCount}`)
+    .join(' ');
+}
+
+/** Counts the numbers on the row that are outside its positions. */
+function countOtherNumbers({source: {line, pairs}}: Entry): number {
+  return line.tokens.filter(
+    ({type}, index) =>
+      type === 'number' &&
+      !pairs.some(({start, end}) => index >= start && index < end),
+  ).length;
+}
+
+function isTableRow({source: {line, pairs}, numerals}: Entry): boolean {
+  return (
+    !line.isProse &&
+    numerals.length > 0 &&
+    pairs.length > 0 &&
+    pairs.length <= 4
+  );
+}
+
+/**
+ * Flags a row whose values break the pattern of their columns: on a photo,
+ * where a digit may be lost, and wherever a stray number may be the missing part.
+ */
+export function flagIrregularRows(entries: Entry[]): Entry[] {
+  const rows = entries.filter(isTableRow);
+  if (rows.length < MIN_ROW_COUNT) {
+    return entries;
+  }
+  const patterns = rows.map(getPattern);
+  const usualPattern = findMode(patterns);
+  const irregularRows = rows.filter(
+    (_, index) => patterns[index] !== usualPattern,
+  );
+  if (irregularRows.length === 0) {
+    return entries;
+  }
+  const isUniform =
+    irregularRows.length <= rows.length * (1 - MIN_UNIFORM_SHARE);
+  const usualOtherCount = findMode(rows.map(countOtherNumbers)) ?? 0;
+  const doubtfulRows = new Set(
+    irregularRows.filter(
+      row =>
+        (isUniform && row.source.line.cells[0].region) ||
+        countOtherNumbers(row) > usualOtherCount,
+    ),
+  );
+  return entries.map(entry =>
+    doubtfulRows.has(entry) ? {...entry, isDoubtful: true} : entry,
+  );
+}
