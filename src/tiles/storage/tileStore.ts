@@ -17,7 +17,7 @@ export interface TileInventory {
  * needed, so neither start-up nor a lookup depends on the number of tiles.
  */
 export class TileStore {
-  private readonly columnsByKey = new Map<string, ColumnStore>();
+  private readonly columnsByKey = new Map<number, ColumnStore>();
   private readonly unsavedColumns = new Set<ColumnStore>();
   private readonly services: TileStorageServices;
 
