@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import {findCurrentPacks, getOfflineStatus} from '../tiles/offlineStatus';
+import {isPackUnfinished} from '../tiles/pack';
 import type {TilePack} from '../tiles/pack';
 import {selectClaim} from './claimsSlice';
 import type {RootState} from './store';
@@ -57,6 +58,10 @@ export const {selectTileRevision, selectPack} = packsSlice.selectors;
 /** `selectPacks` returns the oldest first. */
 export const {selectAll: selectPacks, selectTotal: selectPackCount} =
   packsAdapter.getSelectors((state: RootState) => state.packs);
+
+export const selectUnfinishedAreaPacks = createSelector(selectPacks, packs =>
+  packs.filter(pack => pack.kind === 'area' && isPackUnfinished(pack)),
+);
 
 /** The claim pack and the route pack that decide the claim's offline status. */
 export const selectCurrentPacks = createSelector(

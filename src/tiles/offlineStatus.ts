@@ -1,8 +1,11 @@
 import type {Claim} from '../claims/claim';
 import {measureDistanceM} from '../geo/geodesic';
+import type {LatLng} from '../geo/types';
 import {isInsideBox} from './geometry/boxes';
 import {computeClaimCentroid} from './geometry/claimGeometry';
 import {CORRIDOR_RADIUS_M} from './geometry/corridorTiles';
+import {getTileKey, projectToGrid} from './geometry/tile';
+import {listPackTiles} from './pack';
 import type {TilePack} from './pack';
 import {toLatLng} from './routing/lineString';
 
@@ -42,4 +45,15 @@ export function getOfflineStatus(
     return 'ready';
   }
   return isComplete('claim') || isComplete('route') ? 'partial' : 'none';
+}
+
+/** Returns a test of whether the pack has a position's tile at its top zoom. */
+export function createCoverageTest(pack: TilePack) {
+  const tileKeys = new Set(listPackTiles(pack).map(getTileKey));
+  return (position: LatLng): boolean => {
+    const {x, y} = projectToGrid(position, pack.maxZoom);
+    return tileKeys.has(
+      getTileKey({z: pack.maxZoom, x: Math.floor(x), y: Math.floor(y)}),
+    );
+  };
 }

@@ -38,6 +38,10 @@ export function planAreaPack(
   return {kind: 'area', bbox, minZoom: 0, maxZoom, tileCount};
 }
 
+export function isSameArea(a: PackPlan, b: PackPlan): boolean {
+  return a.bbox.every((edge, index) => edge === b.bbox[index]);
+}
+
 /** Lowers the top zoom until the pack fits MAX_PACK_TILE_COUNT. */
 export function planClaimPack(claim: Claim, providerMaxZoom: number): PackPlan {
   const bbox = computeClaimBox(claim.points);

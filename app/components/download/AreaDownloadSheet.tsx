@@ -1,8 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
 import type {Viewport} from '../../../src/map/types';
-export function AreaDownloadSheet(_props: {
+import {AppText} from '../../common/AppText';
+import {Banner} from '../../common/Banner';
+import {IconButton} from '../../common/IconButton';
+import {Row} from '../../common/Row';
+import {useServices} from '../../providers/ServicesContext';
+import {layout} from '../../styles/layout';
+import {colors, radii, shadows, spacing} from '../../styles/theme';
+import {AreaDownloadForm} from './AreaDownloadForm';
+
+interface Props {
   isVisible: boolean;
   viewport: Viewport;
   onClose: () => void;
-}) {
-  return null;
 }
+
+/** Has no backdrop, so the map keeps moving under it. */
+export function AreaDownloadSheet({isVisible, viewport, onClose}: Props) {
+  const {t} = useTranslation();
+  const {imagery} = useServices();
+  return (
+    <Modal
+      isVisible={isVisible}
+      coverScreen={false}
+      hasBackdrop={false}
+      style={styles.modal}>
+      <View role="dialog" aria-label={t('map.download')} style={styles.sheet}>
+        <Row style={styles.header}>
+          <AppText role="heading" variant="title" style={layout.fill}>
+            {t('map.download')}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color="secondaryText"
+            onPress={onClose}
+          />
+        </Row>
+        {imagery ? (
+          <AreaDownloadForm
+            viewport={viewport}
+            providerMaxZoom={imagery.maxZoom}
+          />
+        ) : (
+          <Banner tone="warning" message={t('download.noImagery')} />
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {justifyContent: 'flex-end', margin: 0},
+  sheet: {
+    maxHeight: '75%',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.translucentSurface,
+    boxShadow: shadows.floating,
+  },
+  header: {
+    marginTop: spacing.xs,
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
+});

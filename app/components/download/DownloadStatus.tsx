@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {selectIsOnline} from '../../../src/redux/deviceSlice';
+import type {PackSummary} from '../../../src/tiles/packSummary';
+import {AppText} from '../../common/AppText';
+import {Banner} from '../../common/Banner';
+import {ProgressBar} from '../../common/ProgressBar';
+import {Row} from '../../common/Row';
+import {useFormatters} from '../../common/useFormatters';
+import {useAppSelector} from '../../providers/storeHooks';
+import {layout} from '../../styles/layout';
+import type {PackRepair} from './usePackRepair';
+
+function DownloadProgress({doneCount, tileCount, percent, bytes}: PackSummary) {
+  const {t} = useTranslation();
+  const {formatBytes} = useFormatters();
+  return (
+    <View style={layout.stack}>
+      <Row>
+        <AppText variant="detail" color="secondaryText" style={layout.fill}>
+          {t('download.progress', {
+            doneCount,
+            tileCount,
+            size: formatBytes(bytes),
+          })}
+        </AppText>
+        <AppText variant="label">{percent}%</AppText>
+      </Row>
+      <ProgressBar
+        label={t('download.progressLabel')}
+        fraction={doneCount / tileCount}
+      />
+    </View>
+  );
+}
+
+function FailureBanner({
+  failure,
+  availableZoom,
+  tileCount,
+  doneCount,
+}: PackSummary) {
+  const {t} = useTranslation();
+  return failure === 'tiles' && availableZoom !== undefined ? (
+    <Banner
+      tone="warning"
+      message={t('download.imageryEnds', {zoom: availableZoom})}
+    />
+  ) : (
+    <Banner
+      tone="danger"
+      message={t(`download.failure.${failure}`, {count: tileCount - doneCount})}
+    />
+  );
+}
+
+interface Props {
+  summary: PackSummary;
+  repair: PackRepair;
+}
+
+/** The progress of a download, and whatever holds it up. */
+export function DownloadStatus({summary, repair}: Props) {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const {phase} = summary;
+
+  if (repair.isChecking) {
+    return (
+      <AppText variant="detail" color="secondaryText">
+        {t('download.checking')}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      {phase !== 'idle' && <DownloadProgress {...summary} />}
+      {phase === 'failed' && <FailureBanner {...summary} />}
+      {phase === 'downloading' && repair.staleIds.length > 0 && (
+        <Banner tone="warning" message={t('download.stale')} />
+      )}
+      {!isOnline && (
+        <Banner
+          tone="neutral"
+          message={t(
+            phase === 'downloading' ? 'download.paused' : 'download.offline',
+          )}
+        />
+      )}
+    </>
+  );
+}
