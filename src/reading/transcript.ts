@@ -16,22 +16,25 @@ export type PageRegion = z.infer<typeof pageRegionSchema>;
 /** The text of a cell that has ink on the page but could not be recognized. */
 export const UNREADABLE_CELL_TEXT = '?';
 
-export interface TranscriptCell {
-  text: string;
+const transcriptCellSchema = z.object({
+  text: z.string(),
   /** True when the reader could not confirm every digit and sign of `text`. */
-  isDoubtful?: boolean;
+  isDoubtful: z.boolean().optional(),
   /** Horizontal extent on the deskewed page. Comparable within one page only. */
-  span?: {left: number; right: number};
-}
+  span: z.object({left: z.number(), right: z.number()}).optional(),
+});
+export type TranscriptCell = z.infer<typeof transcriptCellSchema>;
 
-export interface TranscriptLine {
+const transcriptLineSchema = z.object({
   /** Left to right. A line of prose is usually a single cell. */
-  cells: TranscriptCell[];
-  region?: PageRegion;
-}
+  cells: z.array(transcriptCellSchema),
+  region: pageRegionSchema.optional(),
+});
+export type TranscriptLine = z.infer<typeof transcriptLineSchema>;
 
 /** One page's text, top to bottom, with nothing interpreted. */
-export interface Transcript {
-  lines: TranscriptLine[];
-  isBlurred?: boolean;
-}
+export const transcriptSchema = z.object({
+  lines: z.array(transcriptLineSchema),
+  isBlurred: z.boolean().optional(),
+});
+export type Transcript = z.infer<typeof transcriptSchema>;
