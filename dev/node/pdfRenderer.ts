@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
+import {fileURLToPath, pathToFileURL} from 'node:url';
 import type {Canvas} from '@napi-rs/canvas';
+import type * as PdfJs from 'pdfjs-dist';
 import type {PdfRenderer} from '../../src/capture/services';
 import {createPdfJsRenderer} from '../pdf/pdfJsRenderer';
 import {writeTemporaryJpeg} from './temporaryFile';
@@ -10,11 +11,14 @@ const PDFJS_DIRECTORY = path.dirname(
   require.resolve('pdfjs-dist/package.json'),
 );
 
+// A bare specifier does not resolve in a dynamic import from tsx's CommonJS output.
+const PDFJS_URL = pathToFileURL(`${PDFJS_DIRECTORY}/legacy/build/pdf.mjs`).href;
+
 /** The caller creates and removes `outputDirectory`. */
 export function createNodePdfRenderer(outputDirectory: string): PdfRenderer {
   return createPdfJsRenderer<Canvas>({
     async startLoading(uri) {
-      const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
+      const pdfjs: typeof PdfJs = await import(PDFJS_URL);
       return pdfjs.getDocument({
         data: new Uint8Array(await readFile(fileURLToPath(uri))),
         cMapUrl: `${PDFJS_DIRECTORY}/cmaps/`,

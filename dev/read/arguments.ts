@@ -1,7 +1,8 @@
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 
-export const USAGE = 'Usage: npm run -s read -- [--zone 21N] FILE...';
+export const USAGE =
+  'Usage: npm run -s read -- [--zone 21N] [--as kml|gpx] FILE...';
 
 const argumentsSchema = z.object({
   filePaths: z.array(z.string()).min(1, 'Expected at least one FILE'),
@@ -10,6 +11,7 @@ const argumentsSchema = z.object({
     .toUpperCase()
     .regex(/^([1-9]|[1-5]\d|60)[NS]$/, '--zone must be 1 to 60, then N or S')
     .optional(),
+  as: z.enum(['kml', 'gpx'], '--as must be kml or gpx').optional(),
 });
 
 export type ReadArguments = z.infer<typeof argumentsSchema>;
@@ -17,7 +19,7 @@ export type ReadArguments = z.infer<typeof argumentsSchema>;
 export function parseArguments(args: string[]): ReadArguments {
   const {values, positionals} = parseArgs({
     args,
-    options: {zone: {type: 'string'}},
+    options: {zone: {type: 'string'}, as: {type: 'string'}},
     allowPositionals: true,
   });
   const result = argumentsSchema.safeParse({...values, filePaths: positionals});
