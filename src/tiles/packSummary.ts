@@ -8,7 +8,6 @@ export interface PackSummary {
   doneCount: number;
   /** Rounded down, so that it is 100 only when every tile is done. */
   percent: number;
-  bytes: number;
   failure: PackFailure;
   availableZoom?: number;
 }
@@ -24,7 +23,7 @@ function getPhase(packs: readonly TilePack[]): PackSummary['phase'] {
 }
 
 export function summarizePacks(packs: readonly TilePack[]): PackSummary {
-  const sumField = (field: 'tileCount' | 'doneCount' | 'bytes') =>
+  const sumField = (field: 'tileCount' | 'doneCount') =>
     packs.reduce((sum, pack) => sum + pack[field], 0);
   const tileCount = sumField('tileCount');
   const doneCount = sumField('doneCount');
@@ -35,7 +34,6 @@ export function summarizePacks(packs: readonly TilePack[]): PackSummary {
     tileCount,
     doneCount,
     percent: Math.floor((100 * doneCount) / Math.max(1, tileCount)),
-    bytes: sumField('bytes'),
     failure: failures.find(failure => failure !== 'tiles') ?? 'tiles',
     availableZoom:
       availableZooms.length > 0 ? Math.min(...availableZooms) : undefined,

@@ -41,6 +41,20 @@ export function AreaDownloadForm({viewport, providerMaxZoom}: Props) {
       <ScrollView tabIndex={0} contentContainerStyle={layout.stack}>
         <AreaSelection viewport={viewport} plan={plan} />
         <DownloadStatus summary={summary} repair={repair} />
+        {summary.phase === 'complete' && (
+          <Banner
+            tone="success"
+            message={t('download.area.complete', {
+              zoom: Math.min(...packs.map(pack => pack.maxZoom)),
+            })}
+          />
+        )}
+        {summary.phase === 'idle' && packs.length > 0 && (
+          <Banner
+            tone="neutral"
+            message={t('download.area.previousComplete')}
+          />
+        )}
         {isTooLarge && !isUnfinished && (
           <Banner
             tone="warning"
@@ -52,9 +66,6 @@ export function AreaDownloadForm({viewport, providerMaxZoom}: Props) {
         )}
       </ScrollView>
       {isUnfinished && <PackActions packs={packs} />}
-      {summary.phase === 'complete' && (
-        <Banner tone="success" message={t('download.area.complete')} />
-      )}
       {summary.phase === 'idle' && (
         <Button
           label={t('download.start')}

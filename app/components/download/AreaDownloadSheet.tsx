@@ -53,14 +53,18 @@ export function AreaDownloadSheet({isVisible, viewport, onClose}: Props) {
 }
 
 const styles = StyleSheet.create({
-  modal: {justifyContent: 'flex-end', margin: 0},
+  // The bottom margin keeps the imagery's attribution in view.
+  modal: {
+    justifyContent: 'flex-end',
+    margin: spacing.sm,
+    marginBottom: spacing.xl,
+  },
   sheet: {
     maxHeight: '75%',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
+    borderRadius: radii.sheet,
     backgroundColor: colors.translucentSurface,
     boxShadow: shadows.floating,
   },

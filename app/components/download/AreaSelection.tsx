@@ -6,7 +6,7 @@ import {getDrawnZoom} from '../../../src/tiles/geometry/viewTiles';
 import type {PackPlan} from '../../../src/tiles/pack';
 import {AppText} from '../../common/AppText';
 import {formatLatLng, useFormatters} from '../../common/useFormatters';
-import {usePlanDescription} from './usePlanDescription';
+import {usePackFormatter} from './usePackFormatter';
 
 interface Props {
   viewport: Viewport;
@@ -17,9 +17,10 @@ interface Props {
 export function AreaSelection({viewport, plan}: Props) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
+  const formatPack = usePackFormatter();
   const {widthM, heightM} = measureBox(plan.bbox);
   // The range starts at the map's zoom. The few parent tiles are implied.
-  const description = usePlanDescription({
+  const description = formatPack({
     ...plan,
     minZoom: getDrawnZoom(viewport.zoom, plan.maxZoom),
   });

@@ -5,7 +5,7 @@ import type {TilePack} from '../../../src/tiles/pack';
 import {getDetailZoom, planClaimPack} from '../../../src/tiles/planPacks';
 import {Banner} from '../../common/Banner';
 import {ListRow} from '../../common/ListRow';
-import {usePlanDescription} from './usePlanDescription';
+import {usePackFormatter} from './usePackFormatter';
 
 interface Props {
   claim: Claim;
@@ -19,13 +19,13 @@ export function ClaimPackRow({claim, pack, providerMaxZoom}: Props) {
     () => planClaimPack(claim, providerMaxZoom),
     [claim, providerMaxZoom],
   );
-  const planDescription = usePlanDescription(plan);
+  const formatPack = usePackFormatter();
   return (
     <>
       <ListRow
         icon="scan-outline"
         title={t('download.claim.title')}
-        detail={pack ? t('download.extent', pack) : planDescription}
+        detail={formatPack(pack ?? plan)}
       />
       {plan.maxZoom < getDetailZoom(providerMaxZoom) && (
         <Banner

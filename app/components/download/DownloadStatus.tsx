@@ -6,23 +6,17 @@ import {AppText} from '../../common/AppText';
 import {Banner} from '../../common/Banner';
 import {ProgressBar} from '../../common/ProgressBar';
 import {Row} from '../../common/Row';
-import {useFormatters} from '../../common/useFormatters';
 import {useAppSelector} from '../../providers/storeHooks';
 import {layout} from '../../styles/layout';
 import type {PackRepair} from './usePackRepair';
 
-function DownloadProgress({doneCount, tileCount, percent, bytes}: PackSummary) {
+function DownloadProgress({doneCount, tileCount, percent}: PackSummary) {
   const {t} = useTranslation();
-  const {formatBytes} = useFormatters();
   return (
     <View style={layout.stack}>
       <Row>
         <AppText variant="detail" color="secondaryText" style={layout.fill}>
-          {t('download.progress', {
-            doneCount,
-            tileCount,
-            size: formatBytes(bytes),
-          })}
+          {t('download.progress', {doneCount, tileCount})}
         </AppText>
         <AppText variant="label">{percent}%</AppText>
       </Row>

@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {selectIsOnline} from '../../../src/redux/deviceSlice';
 import {
   selectCurrentPacks,
   selectOfflineStatus,
 } from '../../../src/redux/packsSlice';
 import {summarizePacks} from '../../../src/tiles/packSummary';
-import {Row} from '../../common/Row';
 import {Tag} from '../../common/Tag';
 import {useAppSelector} from '../../providers/storeHooks';
-import {spacing} from '../../styles/theme';
 
 const STATUS_TAGS = {
   checking: {tone: 'neutral', icon: 'time-outline'},
@@ -37,16 +34,18 @@ export function OfflineStatusTag({claimId}: {claimId: string}) {
       />
     );
   }
+  if (phase === 'failed') {
+    return (
+      <Tag
+        tone="danger"
+        icon="alert-circle"
+        label={t(
+          `download.status.${status === 'partial' ? 'retryPartial' : 'retry'}`,
+        )}
+      />
+    );
+  }
   return (
-    <Row canWrap style={styles.tags}>
-      <Tag {...STATUS_TAGS[status]} label={t(`download.status.${status}`)} />
-      {phase === 'failed' && (
-        <Tag tone="danger" icon="alert-circle" label={t('common.retry')} />
-      )}
-    </Row>
+    <Tag {...STATUS_TAGS[status]} label={t(`download.status.${status}`)} />
   );
 }
-
-const styles = StyleSheet.create({
-  tags: {flexShrink: 1, gap: spacing.xs},
-});

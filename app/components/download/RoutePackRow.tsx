@@ -5,10 +5,12 @@ import {measureLastLegM} from '../../../src/tiles/routing/findRoute';
 import {Banner} from '../../common/Banner';
 import {ListRow} from '../../common/ListRow';
 import {useFormatters} from '../../common/useFormatters';
+import {usePackFormatter} from './usePackFormatter';
 
 export function RoutePackRow({pack}: {pack?: TilePack}) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
+  const formatPack = usePackFormatter();
   const lastLegM = pack ? measureLastLegM(pack) : 0;
   return (
     <>
@@ -17,7 +19,7 @@ export function RoutePackRow({pack}: {pack?: TilePack}) {
         title={t(`download.route.title.${pack?.routeMode ?? 'unplanned'}`)}
         detail={
           pack
-            ? t('download.extent', pack)
+            ? formatPack(pack)
             : t('download.route.description', {
                 distance: formatDistance(CORRIDOR_RADIUS_M),
               })

@@ -2,9 +2,10 @@ export const download = {
   start: 'Start download',
   retryFailed: 'Retry failed',
   keepZoom: 'Keep it at zoom {{zoom}}',
-  extent: 'Zoom {{minZoom}}–{{maxZoom}} · {{tileCount, number}} tiles',
+  extent:
+    'Zoom {{minZoom}}–{{maxZoom}} · {{tileCount, number}} tiles · {{size}}',
   estimate: 'about {{size}}',
-  progress: '{{doneCount, number}} of {{tileCount, number}} tiles · {{size}}',
+  progress: '{{doneCount, number}} of {{tileCount, number}} tiles',
   progressLabel: 'Download progress',
   checking: 'Checking the saved tiles…',
   stale:
@@ -33,6 +34,8 @@ export const download = {
     ready: 'Offline Ready',
     partial: 'Partial',
     none: 'No offline map',
+    retry: 'Failed · Retry',
+    retryPartial: 'Partial · Retry',
     checking: 'Checking…',
     downloading: 'Downloading {{percent}}%',
     paused: 'Paused at {{percent}}%',
@@ -41,7 +44,8 @@ export const download = {
   area: {
     center: 'Centre {{position}}',
     tooLarge: 'Zoom in. One download holds at most {{max, number}} tiles.',
-    complete: 'This area is saved on the phone.',
+    complete: 'This area is saved, up to zoom {{zoom}}.',
+    previousComplete: 'The previous download is complete.',
   },
   claim: {
     title: 'The claim, in detail',

@@ -4,9 +4,10 @@ export const download: typeof english = {
   start: '开始下载',
   retryFailed: '重试失败部分',
   keepZoom: '保留到 {{zoom}} 级',
-  extent: '{{minZoom}}–{{maxZoom}} 级 · {{tileCount, number}} 张瓦片',
+  extent:
+    '{{minZoom}}–{{maxZoom}} 级 · {{tileCount, number}} 张瓦片 · {{size}}',
   estimate: '约 {{size}}',
-  progress: '{{doneCount, number}} / {{tileCount, number}} 张瓦片 · {{size}}',
+  progress: '{{doneCount, number}} / {{tileCount, number}} 张瓦片',
   progressLabel: '下载进度',
   checking: '正在检查已保存的瓦片…',
   stale: '部分已保存的瓦片丢失或损坏。重新下载完成前，地图不能离线使用。',
@@ -29,6 +30,8 @@ export const download: typeof english = {
     ready: '离线可用',
     partial: '部分离线',
     none: '无离线地图',
+    retry: '失败 · 请重试',
+    retryPartial: '部分离线 · 请重试',
     checking: '检查中…',
     downloading: '下载中 {{percent}}%',
     paused: '已暂停 {{percent}}%',
@@ -37,7 +40,8 @@ export const download: typeof english = {
   area: {
     center: '中心 {{position}}',
     tooLarge: '请放大地图。每次最多下载 {{max, number}} 张瓦片。',
-    complete: '此区域已保存到本机。',
+    complete: '此区域已保存，最高 {{zoom}} 级。',
+    previousComplete: '上一次下载已完成。',
   },
   claim: {
     title: '矿区详图',
