@@ -10,7 +10,6 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
 import type {FileStore} from '../../src/storage/fileStore';
-import {TILE_DIRECTORY} from '../../src/tiles/tilePaths';
 
 /** `Context.filesDir` on Android and `Documents` on iOS. Neither is purged. */
 export const FILE_STORE_ROOT = DocumentDirectoryPath;
@@ -30,7 +29,7 @@ async function deletePath(path: string): Promise<void> {
 async function prepareTarget(path: string): Promise<string> {
   const target = resolvePath(path);
   await mkdir(target.slice(0, target.lastIndexOf('/')), {
-    NSURLIsExcludedFromBackupKey: path.startsWith(`${TILE_DIRECTORY}/`),
+    NSURLIsExcludedFromBackupKey: true,
   });
   await deletePath(path);
   return target;
