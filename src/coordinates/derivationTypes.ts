@@ -67,6 +67,7 @@ export type WarningDetail =
         | 'blurred'
         | 'grid'
         | 'noArea'
+        | 'notation'
         | 'repeatedLabel'
         | 'sea'
         | 'stray';

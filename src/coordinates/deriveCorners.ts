@@ -16,6 +16,7 @@ import {readTable} from './readTable';
 import type {PrintedTable} from './readTable';
 import type {CornerTable, UserChoices} from './tableSchema';
 import {findVertexWarnings} from './warnings/geometryWarnings';
+import {findNotationWarnings} from './warnings/notationWarnings';
 import {findNumberingWarnings} from './warnings/numberingWarnings';
 import {
   findAreaWarnings,
@@ -33,6 +34,7 @@ function findTableWarnings(
   const warnings = findReaderWarnings(table).concat(
     findRowWarnings(table, corners, interpretation),
     isSaved ? [] : findNumberingWarnings(table.selection.rows),
+    isSaved ? [] : findNotationWarnings(table),
   );
   // One grid warning explains every row that is out of UTM's range.
   return isUnsupportedGrid(table)

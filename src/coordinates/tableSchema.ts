@@ -81,6 +81,7 @@ const pageFlagSchema = z.enum([
   'utm',
   'surinameTm',
   'otherGrid',
+  'pointDms',
   'blurred',
   'doubtfulZone',
   'doubtfulDatum',
@@ -96,6 +97,8 @@ export const pageFactsSchema = statementsSchema.extend({
   /** ISO 3166-1 alpha-2 codes of the countries that the paper names. */
   countryCodes: z.array(z.string()),
   flags: z.array(pageFlagSchema),
+  /** The hemispheres that a note gives, as in "all latitudes are south". */
+  notedDirections: z.array(directionSchema).optional(),
 });
 export type PageFacts = z.infer<typeof pageFactsSchema>;
 

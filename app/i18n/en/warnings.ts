@@ -54,6 +54,8 @@ export const warnings = {
     lat: 'Corner {{row}} has no N or S. Add it from the paper.',
     lng: 'Corner {{row}} has no E or W. Add it from the paper.',
   },
+  notation:
+    'These numbers were read as decimal degrees, but may be degrees, minutes and seconds run together (102.1030 for 102°10′30″). Check the paper, and retype them if so.',
   noArea:
     'The corners lie on one line and enclose no ground. Check them, or save them as markers.',
 };

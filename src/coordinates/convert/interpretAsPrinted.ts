@@ -2,6 +2,7 @@ import {findMedian, findMinBy, findMode, groupBy} from '../collections';
 import type {Interpretation} from '../derivationTypes';
 import {isUtmRange} from '../grid/zones';
 import type {Direction, GeoAxis, Layout, PageFacts, Unit} from '../tableSchema';
+import {getDirectionAxis} from '../value/axisWords';
 import type {ParsedRow} from './parseRow';
 import {findRowDirection} from './rowLayout';
 
@@ -38,14 +39,21 @@ export function inferGridFirstAxis({values}: ParsedRow): GeoAxis | undefined {
   return fitsEastingFirst ? 'lng' : 'lat';
 }
 
-/** Papers often print the hemisphere on the first row only. */
+/** Papers often print the hemisphere on the first row only, or in a note. */
 function findSharedDirection(
   rows: readonly ParsedRow[],
   axis: GeoAxis,
+  {notedDirections = []}: PageFacts,
 ): Direction | undefined {
-  const directions = rows
+  const rowDirections = rows
     .map(row => findRowDirection(row, axis))
     .filter(Boolean);
+  const usesNotes =
+    rowDirections.length === 0 &&
+    !rows.some(({values}) => values[0]?.sign ?? values[1]?.sign);
+  const directions = usesNotes
+    ? notedDirections.filter(direction => getDirectionAxis(direction) === axis)
+    : rowDirections;
   return directions.every(direction => direction === directions[0])
     ? directions[0]
     : undefined;
@@ -55,6 +63,7 @@ function completeLayout(
   layout: Layout,
   rows: readonly ParsedRow[],
   unit: Unit,
+  facts: PageFacts,
 ): Layout {
   const isGrid = unit === 'metres';
   const knownAxis =
@@ -68,8 +77,12 @@ function completeLayout(
   return {
     firstAxis: knownAxis ?? layout.firstAxis ?? (isGrid ? 'lng' : 'lat'),
     isOrderAssumed: knownAxis === undefined,
-    lat: layout.lat ?? (isGrid ? undefined : findSharedDirection(rows, 'lat')),
-    lng: layout.lng ?? (isGrid ? undefined : findSharedDirection(rows, 'lng')),
+    lat:
+      layout.lat ??
+      (isGrid ? undefined : findSharedDirection(rows, 'lat', facts)),
+    lng:
+      layout.lng ??
+      (isGrid ? undefined : findSharedDirection(rows, 'lng', facts)),
   };
 }
 
@@ -86,13 +99,13 @@ export function interpretAsPrinted(
   const unit = chooseUnit(rows, facts);
   const rowsByLayout = groupBy(rows, ({row}) => row.layoutIndex);
   const layouts = facts.layouts.map((layout, index) =>
-    completeLayout(layout, rowsByLayout.get(index) ?? [], unit),
+    completeLayout(layout, rowsByLayout.get(index) ?? [], unit, facts),
   );
   const mainLayout: Layout | undefined =
     layouts[findMode(rows.map(({row}) => row.layoutIndex)) ?? layouts.length];
   return {
     layouts,
-    typedLayout: mainLayout ?? completeLayout({}, rows, unit),
+    typedLayout: mainLayout ?? completeLayout({}, rows, unit, facts),
     unit,
     gridDecimalMark:
       (unit === 'metres' && findMode(rows.map(findGridDecimalMark))) || null,

@@ -32,7 +32,12 @@ function detectUnit(values: readonly ParsedValue[]): Unit | undefined {
   const fitsDegrees = values.every(
     ({angle}) => angle && angle.magnitude <= 180,
   );
-  return fitsDegrees ? undefined : 'metres';
+  if (!fitsDegrees) {
+    return 'metres';
+  }
+  return values.some(({direction}) => direction === 'S')
+    ? 'degrees'
+    : undefined;
 }
 
 function detectFirstAxis(

@@ -25,12 +25,13 @@ const FLAG_TERMS: [PageFlag, string[]][] = [
       'production sharing|petroleum|hydrocarb|hidrocarb|territorial sea|exclusive economic|海域|海上',
     ],
   ],
+  ['pointDms', ['d\\.mm ?ss|度\\.?分秒']],
   ['utm', ['utm|u\\.t\\.m|universal transvers']],
   ['surinameTm', ['suriname ?(?:tm|transverse)|epsg\\W{0,3}31171']],
   [
     'otherGrid',
     [
-      'gauss|lambert (?:conform|conic|zone|\\d|i)|projection lambert|cassini|state plane|rijksdriehoek|suriname old tm|\\btm ?-?3\\b|\\blo ?[123]\\d\\b',
+      'gauss|bftm|laborde|lambert (?:conform|conic|zone|\\d|i)|projection lambert|cassini|state plane|rijksdriehoek|suriname old tm|\\btm ?-?3\\b|\\blo ?[123]\\d\\b',
       '(?:national|local|mine|metre) grid|(?:west|mid|east) belt|origen (?:bogota|central|nacional|unico|oeste|este)|\\((?:ft|feet)\\)|coordinates in feet',
       '高斯|[36三六] ?[度°]分?带',
     ],

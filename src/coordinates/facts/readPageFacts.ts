@@ -7,6 +7,8 @@ import {normalizeText, removeAccents} from '../value/normalizeText';
 import {readAreas} from './readAreas';
 import {readDatumNames, readUnknownDatumName} from './readDatums';
 import {readFlags} from './readFlags';
+import {readNotedDirections} from './readNotedDirections';
+import {readZoneColumn} from './readZoneColumn';
 import {readStatedHemisphere, readZones} from './readZones';
 
 type TextFacts = Omit<PageFacts, 'layouts' | 'parcels'>;
@@ -68,7 +70,10 @@ function readDoubtFlags(
   {line}: ScannedLine,
   {zones, datumNames}: Statements,
 ): PageFlag[] {
-  if (zones.length + datumNames.length === 0) {
+  if (
+    zones.length + datumNames.length === 0 ||
+    !line.cells.some(cell => cell.isDoubtful)
+  ) {
     return [];
   }
   // A fact is doubtful if it cannot be read without the doubtful cells.
@@ -111,7 +116,10 @@ export function readPageFacts(
   entries: readonly Entry[],
   isBlurred: boolean,
 ): TextFacts & {lineStatements: Statements[]} {
-  const lineTexts = lines.map(getFactText);
+  const zoneTexts = readZoneColumn(lines);
+  const lineTexts = lines.map((line, index) =>
+    `${getFactText(line)}\n${zoneTexts[index]}`.trim(),
+  );
   const text = lineTexts.filter(Boolean).join('\n');
   const flags = earlier.flags.concat(readEntryFlags(entries, isBlurred));
   if (text === '') {
@@ -133,9 +141,21 @@ export function readPageFacts(
   const doubtFlags = lines.flatMap((line, index) =>
     readDoubtFlags(line, lineStatements[index]),
   );
+  // Headings are left out: in "Longitud Este Norte", Este heads another column.
+  const rowLines = new Set(entries.map(entry => entry.source));
+  const lastRowIndex = entries.at(-1)?.source.index ?? -1;
+  const noteTexts = lineTexts.filter(
+    (_, index) =>
+      !rowLines.has(lines[index]) &&
+      (lines[index].line.isProse || index > lastRowIndex),
+  );
   return {
     zones,
     areas,
+    notedDirections: removeDuplicates([
+      ...(earlier.notedDirections ?? []),
+      ...readNotedDirections(noteTexts.join('\n').toLowerCase()),
+    ]),
     datumNames: unknownDatumName ? [unknownDatumName] : datumNames,
     countryCodes: removeDuplicates(
       earlier.countryCodes.concat(findCountryCodes(text)),

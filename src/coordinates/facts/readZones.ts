@@ -12,7 +12,7 @@ const ZONE_PATTERN = new RegExp(
 );
 const GRID_CONTEXT_PATTERN = /utm|wgs|datum|mercator|fus|huso|nad ?\d/i;
 const CENTRAL_MERIDIAN_PATTERN =
-  /(?:\bm\.? ?c\.?|meridiano ?central|central ?meridian|meridien ?central)[\s:=]{0,4}(?:de )?(-)? ?(\d{1,3})(?!\d) ?°?(?: ?00')? ?(w|o|e(?=gr|ast|st|\.|$))?/gi;
+  /(?:\bm\.? ?c\.?|meridiano ?central|central ?meridian|meridien ?central)[\s:=]{0,4}(?:de |n[°o]\.? ?)?(-)? ?(\d{1,3})(?!\d) ?°?(?: ?00')? ?(w|o|e(?=gr|ast|st|\.|$))?/gi;
 const HEMISPHERE_PATTERN = new RegExp(
   `(?:hemisferio|hemisphere|belahan(?: bumi)?)\\W{0,4}(${NORTH_SOUTH}|[ns]\\b)|(${NORTH_SOUTH})(?:ern|elijk)? ?(?:hemisphere|halfrond)`,
   'i',

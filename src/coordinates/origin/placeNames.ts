@@ -16,7 +16,7 @@ export const PLACE_NAMES: Record<string, string> = {
   CG: 'Brazzaville, 刚果',
   CI: 'Abidjan, Yamoussoukro',
   CL: 'Antofagasta, Atacama, Coquimbo, Copiapó',
-  CN: '中华人民共和国, 内蒙古, 云南, 贵州, 四川, 新疆, 西藏, 青海, 甘肃, 陕西, 山西, 河南, 河北, 湖南, 湖北, 江西, 广西, 广东, 山东, 辽宁, 吉林, 黑龙江, 安徽, 福建, Inner Mongolia, Yunnan, Sichuan, Xinjiang',
+  CN: '中华人民共和国, 国家大地坐标系, 内蒙古, 云南, 贵州, 四川, 新疆, 西藏, 青海, 甘肃, 陕西, 山西, 河南, 河北, 湖南, 湖北, 江西, 广西, 广东, 山东, 辽宁, 吉林, 黑龙江, 安徽, 福建, Inner Mongolia, Yunnan, Sichuan, Xinjiang',
   CO: 'Bogotá, Antioquia, Risaralda, Guainía',
   EC: 'Zamora Chinchipe, Morona Santiago',
   GB: 'Scotland, England, Wales, Northern Ireland',

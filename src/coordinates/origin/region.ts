@@ -1,5 +1,6 @@
 import {iso1A2Codes} from '@rapideditor/country-coder';
 import type {LatLng} from '../../geo/types';
+import type {GeoAxis} from '../tableSchema';
 import {hasCountryName} from './countryNames';
 
 export type RegionFit = 'inside' | 'border' | 'offshore' | 'outside';
@@ -44,4 +45,22 @@ export function measureRegionFit(
   return listCodesNear(position, BORDER_MARGIN_DEG).some(isNamed)
     ? 'border'
     : 'outside';
+}
+
+/** Papers from a country on the equator cannot leave the south unprinted. */
+const EQUATORIAL_COUNTRY_CODES = ['CG', 'EC', 'GA', 'ID', 'KE', 'SO', 'UG'];
+
+/** Returns one of `unsignedAxes` on which a minus would also put `position` on land. */
+export function findMirroredAxis(
+  position: LatLng,
+  unsignedAxes: readonly GeoAxis[],
+): GeoAxis | undefined {
+  const mirrors = [...unsignedAxes.map(axis => [axis]), unsignedAxes];
+  return mirrors.find(axes => {
+    const code = findCountryCode({
+      lat: axes.includes('lat') ? -position.lat : position.lat,
+      lng: axes.includes('lng') ? -position.lng : position.lng,
+    });
+    return code !== null && !EQUATORIAL_COUNTRY_CODES.includes(code);
+  })?.[0];
 }

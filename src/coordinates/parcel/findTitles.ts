@@ -1,4 +1,4 @@
-import {getLineText, startsPrintedLine} from '../scan/line';
+import {getLineText} from '../scan/line';
 import type {Line, TokenRange} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 import {isParcelWord, isQuantityUnit} from '../scan/vocabulary';
@@ -43,9 +43,7 @@ function listLineTitles(line: Line, {start, end}: TokenRange): string[] {
   for (let index = start; index < end; index++) {
     if (isParcelWord(line.tokens[index])) {
       const opensSentence =
-        index <= 1 ||
-        startsPrintedLine(line, index) ||
-        '.;)'.includes(line.tokens[index - 1].text);
+        index <= 1 || '.;)'.includes(line.tokens[index - 1].text);
       const title =
         (!line.isProse || opensSentence) && readTitleAt(line, index, end);
       if (title) {

@@ -1,7 +1,7 @@
 import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
 import {measureSpacing} from '../table/entry';
 import type {Entry} from '../table/entry';
-import {isNextLabel, parseLabel} from '../table/labelSequence';
+import {measureLabelStep, parseLabel} from '../table/labelSequence';
 import type {Segment} from './splitSegments';
 
 export type RingCorner = Pick<Entry, 'label' | 'position'>;
@@ -15,26 +15,30 @@ export interface ParcelGroup {
   entries: Entry[];
 }
 
-/** How much longer the joining sides must be than the closing sides, by evidence. */
-const SEPARATION_RATIOS = {unnumbered: 1, numberedOn: 1.5};
+/**
+ * The least ratios of joining sides to closing sides that separate two rings.
+ * They are stricter where the numbering or a page break suggests one ring.
+ */
+const SEPARATION_RATIOS = {
+  neutral: {firstSide: 0.5, bothSides: 1},
+  continued: {firstSide: 1, bothSides: 1.5},
+};
 
 /** True if closing each part by itself is shorter than joining the two into one ring. */
 function formsSeparateRing(
   ring: readonly RingCorner[],
-  entries: readonly Entry[],
-  minRatio: number,
+  [{position: start}, {position: end}]: RingCorner[],
+  evidence: keyof typeof SEPARATION_RATIOS,
 ): boolean {
-  const [ringStart, ringEnd, start, end] = [
-    ring[0],
-    ring[ring.length - 1],
-    entries[0],
-    entries[entries.length - 1],
-  ].map(corner => corner.position);
-  const joiningLength =
-    measureSpacing(ringEnd, start) + measureSpacing(end, ringStart);
+  const {firstSide, bothSides} = SEPARATION_RATIOS[evidence];
+  const ringStart = ring[0].position;
+  const ringEnd = ring[ring.length - 1].position;
+  const joiningSide = measureSpacing(ringEnd, start);
+  const closingSide = measureSpacing(ringEnd, ringStart);
   return (
-    joiningLength >
-    minRatio * (measureSpacing(ringEnd, ringStart) + measureSpacing(end, start))
+    joiningSide > firstSide * closingSide &&
+    joiningSide + measureSpacing(end, ringStart) >
+      bothSides * (closingSide + measureSpacing(end, start))
   );
 }
 
@@ -61,44 +65,39 @@ function restartsNumbering(
 function startsParcel(
   {name, ring, entries: pageEntries}: ParcelGroup,
   {entries, title}: Segment,
+  lastEntry: Entry,
 ): boolean {
   if (restartsNumbering(ring, entries)) {
     return true;
   }
-  const isNumberedOn = isNextLabel(
-    ring[ring.length - 1].label,
-    entries[0].label,
-  );
-  const startsPage = pageEntries.length === 0;
-  const hasNewTitle = title !== undefined && title !== name;
-  if (
-    hasNewTitle &&
-    !(startsPage && isNumberedOn) &&
-    ring.length >= MIN_POLYGON_POINT_COUNT &&
-    (entries.length > 1 || entries[0].label !== title)
-  ) {
-    return true;
-  }
-  if (
-    Math.min(ring.length, entries.length) < MIN_POLYGON_POINT_COUNT ||
-    (startsPage && isNumberedOn && !hasNewTitle)
-  ) {
+  if (ring.length < MIN_POLYGON_POINT_COUNT) {
     return false;
+  }
+  const [first] = entries;
+  const isNumberedOn =
+    measureLabelStep(ring[ring.length - 1].label, first.label) > 0;
+  const startsPage = pageEntries.length === 0;
+  const continuesOverPage = startsPage && isNumberedOn;
+  const hasNewTitle =
+    title !== undefined &&
+    title !== name &&
+    (entries.length > 1 || title !== first.label);
+  if (hasNewTitle !== continuesOverPage) {
+    return hasNewTitle;
   }
   // A second pair of columns with no labels gives the same corners in another datum.
   const isUnlabelledColumn =
-    Boolean(entries[0].columnIndex) &&
-    entries.every(entry => entry.label === '') &&
-    ring[0].label !== '';
+    Boolean(first.columnIndex) &&
+    ring[0].label !== '' &&
+    entries.every(entry => entry.label === '');
   return (
-    isUnlabelledColumn ||
-    formsSeparateRing(
-      ring,
-      entries,
-      SEPARATION_RATIOS[
-        isNumberedOn || startsPage ? 'numberedOn' : 'unnumbered'
-      ],
-    )
+    entries.length >= MIN_POLYGON_POINT_COUNT &&
+    (isUnlabelledColumn ||
+      formsSeparateRing(
+        ring,
+        [first, lastEntry],
+        isNumberedOn || startsPage ? 'continued' : 'neutral',
+      ))
   );
 }
 
@@ -115,13 +114,16 @@ export function groupParcels(
   openParcel: ParcelGroup | undefined,
 ): ParcelGroup[] {
   const groups = openParcel ? [openParcel] : [];
+  const [lastEntry] = segments.at(-1)?.entries.slice(-1) ?? [];
   for (const segment of segments) {
     segment.entries.forEach((entry, index) => {
       let group = groups.at(-1);
       if (
         !group ||
         group.isClosed ||
-        (index === 0 && group.ring.length > 0 && startsParcel(group, segment))
+        (index === 0 &&
+          group.ring.length > 0 &&
+          startsParcel(group, segment, lastEntry))
       ) {
         group = {
           name: (index === 0 && segment.title) || '',

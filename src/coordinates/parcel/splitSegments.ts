@@ -1,3 +1,4 @@
+import {findMode} from '../collections';
 import type {ScannedLine} from '../scan/scanPage';
 import type {Entry} from '../table/entry';
 import {isNextLabel, parseLabel} from '../table/labelSequence';
@@ -9,15 +10,27 @@ export interface Segment {
   title: string | undefined;
 }
 
-/** Returns the row's other name, such as the `II` in a column of block names. */
+/** Returns the cell before the label's, such as the `II` in a column of block names. */
 function getGroupName({
-  labelOptions,
+  lead,
   label,
-  source,
+  source: {line},
 }: Entry): string | undefined {
-  return source.line.isProse || labelOptions[0] === label
-    ? undefined
-    : labelOptions[0];
+  const hasTwoLeadCells =
+    !line.isProse &&
+    lead.start === 0 &&
+    lead.end > 1 &&
+    line.tokens[lead.end - 1].cellIndex > 0;
+  return hasTwoLeadCells && line.cells[0].text !== label
+    ? line.cells[0].text
+    : undefined;
+}
+
+function breaksNumbering({label}: Entry, {label: nextLabel}: Entry): boolean {
+  if (nextLabel === '' || isNextLabel(label, nextLabel)) {
+    return false;
+  }
+  return label !== '' || parseLabel(nextLabel)?.ordinal === 1;
 }
 
 function isInterrupted(
@@ -28,19 +41,13 @@ function isInterrupted(
 ): boolean {
   const lineStep = next.source.index - previous.source.index;
   const groupName = getGroupName(next);
-  const changesSeries = () =>
-    parseLabel(previous.label)?.series !== parseLabel(next.label)?.series;
   return (
     lineStep > usualLineStep ||
     (lineStep > 0 && next.source.followsBlankLine && !isDoubleSpaced) ||
     previous.columnIndex !== next.columnIndex ||
     (previous.unit !== next.unit && next.numerals.length > 0) ||
     (groupName !== undefined && groupName !== getGroupName(previous)) ||
-    (next.label !== '' &&
-      !isNextLabel(previous.label, next.label) &&
-      (previous.label !== '' ||
-        !changesSeries() ||
-        parseLabel(next.label)?.ordinal === 1))
+    breaksNumbering(previous, next)
   );
 }
 
@@ -49,9 +56,11 @@ export function splitSegments(
   lines: readonly ScannedLine[],
 ): Segment[] {
   const usualLineStep =
-    entries.length > 1
-      ? Math.max(1, entries[1].source.index - entries[0].source.index)
-      : 1;
+    findMode(
+      entries
+        .slice(1)
+        .map(({source}, index) => source.index - entries[index].source.index),
+    ) || 1;
   const isDoubleSpaced =
     entries.filter(entry => entry.source.followsBlankLine).length >
     entries.length / 2;

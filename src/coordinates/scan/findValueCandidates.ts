@@ -82,7 +82,8 @@ function canEndValue(
     (next.text.length === 1 || DIGIT_LOOKALIKE_PATTERN.test(next.text));
   const isMisread =
     next.gap === 'none' && (isStrayLetter || NOISE_PATTERN.test(next.text));
-  return !isMisread && !isQuantityUnit(next);
+  const startsUrlParameter = next.text === '&' && tokens[end + 2]?.text === '=';
+  return startsUrlParameter || (!isMisread && !isQuantityUnit(next));
 }
 
 /** Returns every reading of every number on a line, ordered by start. */

@@ -1,19 +1,16 @@
 import {readMark} from '../value/readMarkedAngles';
 import type {Token} from '../value/tokenize';
-import {createLine, isBlankLine} from './line';
+import {countDigits, createLine, isBlankLine} from './line';
 import type {Line} from './line';
+import {isConjunction, isCornerWord} from './vocabulary';
 
-function endsWithPunctuation({tokens}: Line, symbols: string): boolean {
+function endsSentence({tokens}: Line): boolean {
   const lastIndex = tokens.length - 1;
   const previous: Token | undefined = tokens[lastIndex - 1];
   const isAbbreviation =
     previous?.type === 'word' &&
-    (readMark(tokens, lastIndex - 1) !== undefined ||
-      (previous.axisWord !== undefined && !previous.axisWord.direction));
-  return (
-    symbols.includes(tokens[lastIndex].text) &&
-    !(isAbbreviation && tokens[lastIndex].text === '.')
-  );
+    Boolean(previous.axisWord ?? readMark(tokens, lastIndex - 1));
+  return (isAbbreviation ? ';' : '.:;').includes(tokens[lastIndex].text);
 }
 
 /** True if `line` begins with the minutes or seconds of an angle that `previous` began. */
@@ -30,10 +27,34 @@ function continuesAngle(previous: Line, {tokens}: Line): boolean {
   );
 }
 
-function resemblesHeading({tokens}: Line): boolean {
+/** True if the break follows "and" or "point", or precedes a value's hemisphere. */
+function continuesPhrase(previous: Line, {tokens, cells}: Line): boolean {
+  const last = previous.tokens[previous.tokens.length - 1];
+  if (
+    cells.length > 1 ||
+    previous.cells.length > 1 ||
+    countDigits(previous.tokens) === 0
+  ) {
+    return false;
+  }
+  const startsWithSuffix =
+    tokens[0].axisWord?.direction !== undefined &&
+    (tokens[0].text.length > 1 || /^[,;]/.test(tokens[1]?.text ?? ''));
+  const endsOpen =
+    /^[a-z]{2}/.test(last.text) && (isConjunction(last) || isCornerWord(last));
+  return (
+    endsOpen ||
+    (startsWithSuffix &&
+      `°'"`.includes(last.text) &&
+      !/^[:=\d]/.test(tokens[1]?.text ?? '') &&
+      !resemblesHeading(tokens))
+  );
+}
+
+function resemblesHeading(tokens: readonly Token[]): boolean {
   return (
     tokens.filter(token => token.axisWord).length >= 2 &&
-    tokens.every(token => token.type !== 'number')
+    tokens.every(token => token.type !== 'number' && !',;'.includes(token.text))
   );
 }
 
@@ -42,13 +63,13 @@ function continuesParagraph(paragraph: readonly Line[], line: Line): boolean {
   if (isBlankLine(previous) || isBlankLine(line)) {
     return false;
   }
-  if (continuesAngle(previous, line)) {
+  if (continuesAngle(previous, line) || continuesPhrase(previous, line)) {
     return true;
   }
   if (
     !paragraph[0].isProse ||
-    endsWithPunctuation(previous, '.:;') ||
-    resemblesHeading(line)
+    endsSentence(previous) ||
+    resemblesHeading(line.tokens)
   ) {
     return false;
   }
@@ -58,7 +79,8 @@ function continuesParagraph(paragraph: readonly Line[], line: Line): boolean {
   return (
     line.isProse ||
     (line.cells.length === 1 &&
-      (hasLowercaseWord || endsWithPunctuation(line, '.,;')))
+      (hasLowercaseWord ||
+        '.,;'.includes(line.tokens[line.tokens.length - 1].text)))
   );
 }
 

@@ -17,6 +17,12 @@ export interface Affix {
 
 const GAP_DISTANCES = {none: 0, space: 1, cell: 2};
 const MAX_TOKEN_COUNT = 8;
+const LOWERCASE_PARTNERS: Record<string, RegExp> = {
+  e: /^[ns]$/,
+  o: /^[nsz]$/,
+  x: /^y$/,
+  y: /^x$/,
+};
 
 /** Rejects letters that are ordinary words here: `e` and `y` (and), `o` (the), `Z` (height). */
 function getAxisWord(
@@ -24,24 +30,21 @@ function getAxisWord(
   index: number,
 ): AxisWord | undefined {
   const {text, gap, axisWord} = tokens[index];
-  if (!axisWord || text.length > 1) {
+  if (!axisWord || !'eoxyzZ'.includes(text)) {
     return axisWord;
   }
-  const next: Token | undefined = tokens[index + 1];
-  if ('eoxy'.includes(text)) {
-    return !next ||
-      gap === 'none' ||
-      next.gap !== 'space' ||
-      '=:'.includes(next.text)
-      ? axisWord
-      : undefined;
-  }
-  const isHeight =
-    'zZ'.includes(text) &&
+  const hasNearby = (pattern: RegExp) =>
     tokens
-      .slice(Math.max(0, index - MAX_TOKEN_COUNT), index)
-      .some(token => token.axisWord?.kind === 'variable');
-  return isHeight ? undefined : axisWord;
+      .slice(Math.max(0, index - MAX_TOKEN_COUNT), index + MAX_TOKEN_COUNT)
+      .some(token => pattern.test(token.text));
+  if (text === 'z' || text === 'Z') {
+    return hasNearby(/^[xyXY]$/) ? undefined : axisWord;
+  }
+  const isAxis =
+    gap === 'none' ||
+    /^[=:]/.test(tokens[index + 1]?.text ?? '') ||
+    hasNearby(LOWERCASE_PARTNERS[text]);
+  return isAxis ? axisWord : undefined;
 }
 
 /** True for the commas of `4007.38,N,07407.38,W`. */

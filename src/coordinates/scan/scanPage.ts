@@ -22,9 +22,9 @@ export interface ScannedLine {
   isUnderHeading: boolean;
 }
 
-const MAX_HEADING_LINE_COUNT = 8;
+const MAX_HEADING_LINE_COUNT = 12;
 const MAX_HEADING_TOKEN_COUNT = 400;
-const MIN_ROW_DIGIT_COUNT = 6;
+const MIN_ROW_DIGIT_COUNT = 3;
 
 /** True for the line `1 2 3 4` that numbers the columns of an official form. */
 function isColumnNumbering({tokens}: Line): boolean {

@@ -38,10 +38,11 @@ function areCompatibleAngles(first: Numeral, second: Numeral): boolean {
   if (marked.notation !== 'marked' || other.notation === 'packed') {
     return false;
   }
-  // A short decimal after an angle is the distance along a bearing.
+  // Beside a bearing, `120.50` is its distance and `1-2` the corners that it joins.
   return other.notation === 'decimal'
     ? other.decimalCount >= 4
-    : other.partCount === marked.partCount;
+    : other.partCount === marked.partCount &&
+        (other.partCount === 3 || other.decimalCount > 0);
 }
 
 function scoreAngles(first: Numeral, second: Numeral): number {

@@ -38,7 +38,11 @@ function isWholeNumberPair({values, unit}: PairCandidate): boolean {
 function isPlausible(pair: PairCandidate, context: LineContext): boolean {
   const {line, values, unit, start, end} = pair;
   if (unit === 'degrees' && context.areAnglesBearings) {
-    return values.every(value => value.axis && value.end > value.numeral.end);
+    return values.every(
+      value =>
+        value.end > value.numeral.end &&
+        scoreAngle(value.numeral) >= MIN_DISTINCTIVE_ANGLE_SCORE,
+    );
   }
   if (isSelfEvident(pair)) {
     return true;
@@ -48,6 +52,12 @@ function isPlausible(pair: PairCandidate, context: LineContext): boolean {
     return hasNeighbor && pair.score >= MIN_EXTRA_COLUMN_SCORE;
   }
   const endsLine = end >= line.tokens.length - 1;
+  // In `4  5.2100` a label stands beside the row's one remaining value.
+  const startsWithLabel =
+    start === 0 && values[0].end === 1 && /^\d{1,3}$/.test(line.tokens[0].text);
+  if (startsWithLabel && !hasNeighbor && !context.isOnlyLine) {
+    return false;
+  }
   if (isWholeNumberPair(pair)) {
     return (
       (context.isOnlyLine && start === 0 && endsLine) ||

@@ -35,6 +35,10 @@ export function chooseLabels(
       ? entry.labelOptions
       : listOuterLabels(entry, lines),
   );
+  // Text that is the same on every row, such as a sender's name, labels nothing.
+  const isConstant =
+    entries.length > 2 &&
+    options.slice(1).every(each => each[0] === options[1][0]);
   let previousLabel = '';
   return entries.map((entry, index) => {
     const isSettled = entry.labelOptions.length === 1;
@@ -44,7 +48,8 @@ export function chooseLabels(
         options[index].find(option =>
           options[index + 1]?.some(next => isNextLabel(option, next)),
         ));
-    previousLabel = sequenceLabel ?? entry.labelOptions[0] ?? '';
+    previousLabel =
+      sequenceLabel ?? (isConstant ? '' : (entry.labelOptions[0] ?? ''));
     return {...entry, label: previousLabel};
   });
 }

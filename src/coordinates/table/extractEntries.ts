@@ -10,10 +10,14 @@ import {readPairEntries} from './readPairEntries';
 import {removeNonCorners} from './removeNonCorners';
 
 function findEntries(lines: readonly ScannedLine[]): Entry[] {
-  const wholeEntries = lines.flatMap(readPairEntries);
+  const wholeEntries = readPairEntries(lines);
   const unreadRows = findUnreadRows(lines);
   const remainingLines = lines.filter(source => !unreadRows.has(source));
-  const loneValues = remainingLines.flatMap(findLoneValues);
+  const sampleNumerals =
+    wholeEntries[Math.floor(wholeEntries.length / 2)]?.numerals ?? [];
+  const loneValues = remainingLines.flatMap(source =>
+    findLoneValues(source, sampleNumerals),
+  );
   const loneValueLines = new Set(loneValues.map(({source}) => source));
   const unreadLines = remainingLines.filter(
     source => source.pairs.length === 0 && !loneValueLines.has(source),

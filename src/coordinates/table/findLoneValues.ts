@@ -5,10 +5,11 @@ import {
 } from '../scan/findValueCandidates';
 import type {ValueCandidate} from '../scan/findValueCandidates';
 import {countDigits} from '../scan/line';
-import type {Line, TokenRange} from '../scan/line';
+import type {TokenRange} from '../scan/line';
 import type {Affix} from '../scan/readAffix';
 import type {ScannedLine} from '../scan/scanPage';
 import {scoreAngle} from '../scan/scorePair';
+import type {Numeral} from '../value/numeral';
 import type {PlacedValue} from './entry';
 
 /** A coordinate whose partner is not next to it. */
@@ -18,27 +19,49 @@ export interface LoneValue extends PlacedValue {
 
 const MIN_EASTING_M = 100_000;
 const MIN_DIGIT_COUNT = 2;
+const MIN_ANGLE_SCORES = {named: 1, unnamed: 2.5};
+const MAX_SAMPLE_OFFSET_M = 15_000;
+const MAX_SAMPLE_OFFSET_DEG = 0.15;
 
-function isCoordinate(candidate: ValueCandidate, {tokens}: Line): boolean {
-  const {numeral, prefix, suffix} = candidate;
-  const fillsLine =
-    numeral.start <= Number(candidate.dash !== undefined) &&
-    numeral.end === tokens.length;
-  if (numeral.notation === 'packed' || resemblesBearing(candidate)) {
+function isNearSample(
+  {notation, magnitude}: Numeral,
+  samples: readonly Numeral[],
+): boolean {
+  const maxOffset =
+    notation === 'metres' ? MAX_SAMPLE_OFFSET_M : MAX_SAMPLE_OFFSET_DEG;
+  return samples.some(
+    sample =>
+      sample.notation === notation &&
+      Math.abs(sample.magnitude - magnitude) < maxOffset,
+  );
+}
+
+function isCoordinate(
+  {numeral, prefix, suffix, dash}: ValueCandidate,
+  {line, pairs}: ScannedLine,
+  samples: readonly Numeral[],
+): boolean {
+  const isNear = isNearSample(numeral, samples);
+  const isOtherColumn =
+    pairs.length > 0 && !line.isProse && line.cells.length > 1 && !isNear;
+  if (numeral.notation === 'packed' || isOtherColumn) {
     return false;
   }
+  const contentEnd =
+    line.tokens.length -
+    Number(line.tokens[line.tokens.length - 1].text === ',');
+  const fillsLine =
+    numeral.start <= Number(dash !== undefined) && numeral.end === contentEnd;
+  const hasEvidence = isNear || fillsLine || Boolean(prefix ?? suffix);
   if (numeral.notation === 'metres') {
-    return (
-      numeral.magnitude >= MIN_EASTING_M &&
-      (fillsLine || Boolean(prefix ?? suffix))
-    );
+    return numeral.magnitude >= MIN_EASTING_M && hasEvidence;
   }
-  const score = scoreAngle(numeral);
   const hasAxisName =
     prefix?.isCompass === false || suffix?.isCompass === false;
-  return hasAxisName
-    ? score >= 1
-    : score >= 2.5 && (fillsLine || Boolean(prefix ?? suffix));
+  return (
+    hasEvidence &&
+    scoreAngle(numeral) >= MIN_ANGLE_SCORES[hasAxisName ? 'named' : 'unnamed']
+  );
 }
 
 function listGaps({line, pairs}: ScannedLine): TokenRange[] {
@@ -54,8 +77,14 @@ function listGaps({line, pairs}: ScannedLine): TokenRange[] {
     );
 }
 
-/** Finds the coordinates on a line that are not part of one of its pairs. */
-export function findLoneValues(source: ScannedLine): LoneValue[] {
+/**
+ * Finds the coordinates on a line that are not part of one of its pairs.
+ * `samples` are the values of a corner on the same page.
+ */
+export function findLoneValues(
+  source: ScannedLine,
+  samples: readonly Numeral[],
+): LoneValue[] {
   const gaps = listGaps(source);
   if (gaps.length === 0) {
     return [];
@@ -86,11 +115,12 @@ export function findLoneValues(source: ScannedLine): LoneValue[] {
       prefix: keepIfFree(found.prefix),
       suffix: keepIfFree(found.suffix),
     };
-    if (
-      found.numeral.start >= start &&
-      found.numeral.end <= end &&
-      isCoordinate(candidate, line)
-    ) {
+    if (found.numeral.start < start || found.numeral.end > end) {
+      continue;
+    }
+    if (candidate.suffix && resemblesBearing(candidate)) {
+      previousEnd = candidate.suffix.outerIndex + 1;
+    } else if (isCoordinate(candidate, source, samples)) {
       const namedAxis =
         candidate.prefix?.isCompass === false
           ? candidate.prefix.axis

@@ -52,7 +52,7 @@ export function flagIrregularRows(entries: Entry[]): Entry[] {
     irregularRows.filter(
       row =>
         (isUniform && row.source.line.cells[0].region) ||
-        countOtherNumbers(row) > usualOtherCount,
+        countOtherNumbers(row) !== usualOtherCount,
     ),
   );
   return entries.map(entry =>

@@ -72,11 +72,14 @@ export function parseLabels(
   );
 }
 
-export function isNextLabel(label: string, nextLabel: string): boolean {
+/** Returns how far `nextLabel` is beyond `label`, or NaN if they share no series. */
+export function measureLabelStep(label: string, nextLabel: string): number {
   const [current, next] = parseLabels([label, nextLabel]);
-  return (
-    current !== null &&
-    current.series === next?.series &&
-    next.ordinal === current.ordinal + 1
-  );
+  return current && current.series === next?.series
+    ? next.ordinal - current.ordinal
+    : NaN;
+}
+
+export function isNextLabel(label: string, nextLabel: string): boolean {
+  return measureLabelStep(label, nextLabel) === 1;
 }

@@ -45,8 +45,8 @@ function createPairEntry(
   source: ScannedLine,
   pair: PairCandidate,
   leadStart: number,
+  zoneIndex: number | undefined,
 ): Entry {
-  const zoneIndex = findZoneIndex(pair);
   const [first, second] = pair.values;
   if (zoneIndex === undefined) {
     return createEntry(
@@ -109,14 +109,15 @@ function mergeEntries(entry: Entry, next: Entry): Entry {
   };
 }
 
-/** Returns one entry for each corner that is printed whole on the line. */
-export function readPairEntries(source: ScannedLine): Entry[] {
+function readLineEntries(source: ScannedLine, hasZones: boolean): Entry[] {
   const entries: Entry[] = [];
   source.pairs.forEach((pair, index) => {
+    const leadStart = index === 0 ? 0 : source.pairs[index - 1].end;
     const entry = createPairEntry(
       source,
       pair,
-      index === 0 ? 0 : source.pairs[index - 1].end,
+      leadStart,
+      hasZones ? findZoneIndex(pair) : undefined,
     );
     const previous = entries.at(-1);
     if (previous && isSameCorner(previous, entry)) {
@@ -126,4 +127,23 @@ export function readPairEntries(source: ScannedLine): Entry[] {
     }
   });
   return entries;
+}
+
+/** Row 12 of a lettered table reads `12 L`, so zones must be on the first row or most. */
+function hasRowZones(lines: readonly ScannedLine[]): boolean {
+  const gridPairs = lines
+    .flatMap(({pairs}) => pairs)
+    .filter(({unit}) => unit === 'metres');
+  const zonedPairs = gridPairs.filter(
+    pair => findZoneIndex(pair) !== undefined,
+  );
+  return (
+    zonedPairs[0] === gridPairs[0] || zonedPairs.length >= gridPairs.length / 2
+  );
+}
+
+/** Returns one entry for each corner that is printed whole on one line. */
+export function readPairEntries(lines: readonly ScannedLine[]): Entry[] {
+  const hasZones = hasRowZones(lines);
+  return lines.flatMap(source => readLineEntries(source, hasZones));
 }

@@ -21,6 +21,7 @@ const REFERENCE_POINT_PATTERN = new RegExp(
 const REFERENCE_LABEL_PATTERN = /^P\.?A$/;
 const MAX_CONTEXT_LENGTH = 160;
 const MIN_CORNER_COUNT = 3;
+const MIN_SENTENCE_WORD_COUNT = 4;
 
 type Verdict = 'corner' | 'uncertain' | 'other';
 
@@ -36,6 +37,16 @@ function isCalledReference(entry: Entry, title: string): boolean {
     REFERENCE_LABEL_PATTERN.test(entry.label) ||
     REFERENCE_POINT_PATTERN.test(foldText(`${title} ${context}`))
   );
+}
+
+function areApart({source: previous}: Entry, {source: next}: Entry): boolean {
+  const countWords = ({line}: ScannedLine) =>
+    line.tokens.filter(token => token.type === 'word').length;
+  const changesForm =
+    previous.line.isProse !== next.line.isProse &&
+    Math.abs(countWords(previous) - countWords(next)) >=
+      MIN_SENTENCE_WORD_COUNT;
+  return changesForm || next.index - previous.index > 1;
 }
 
 function judgeEntry(
@@ -96,12 +107,7 @@ export function removeNonCorners(
         ),
     ),
   );
-  const blocks = splitWhere(
-    entries,
-    ({source: previous}, {source: next}) =>
-      next.index - previous.index > 1 ||
-      previous.line.isProse !== next.line.isProse,
-  );
+  const blocks = splitWhere(entries, areApart);
   const tableIndex = blocks.findIndex(
     block =>
       block.filter(entry => entry.numerals.length > 0).length >=

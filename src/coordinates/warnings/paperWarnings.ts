@@ -7,7 +7,7 @@ import type {PageFacts, PageFlag} from '../tableSchema';
 
 const MAX_AREA_DIFFERENCE = 0.05;
 /** Countries whose cadastres use a grid with values in UTM's range. */
-const NATIONAL_GRID_COUNTRY_CODES = ['CO', 'CN'];
+const NATIONAL_GRID_COUNTRY_CODES = ['BF', 'CN', 'CO', 'MG'];
 
 const READER_WARNINGS: Partial<Record<PageFlag, Warning>> = {
   blurred: {kind: 'blurred'},
@@ -29,7 +29,7 @@ export function findReaderWarnings({facts, printed}: PrintedTable): Warning[] {
 export function isUnsupportedGrid({
   gridRow,
   printed,
-  facts: {flags, countryCodes},
+  facts: {flags, countryCodes, zones},
 }: PrintedTable): boolean {
   if (!gridRow || printed.unit !== 'metres') {
     return false;
@@ -43,6 +43,7 @@ export function isUnsupportedGrid({
   const namesSupportedGrid =
     flags.includes('utm') ||
     flags.includes('surinameTm') ||
+    zones.some(zone => zone.letter ?? zone.hemisphere) ||
     getRowZone(gridRow) !== undefined;
   return (
     flags.includes('otherGrid') ||

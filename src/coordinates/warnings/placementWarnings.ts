@@ -5,7 +5,11 @@ import {getLayout} from '../convert/rowLayout';
 import type {Corner, Interpretation, Warning} from '../derivationTypes';
 import {isUnsigned} from '../fixes/choosePlacement';
 import type {PlacementChoice} from '../fixes/choosePlacement';
-import {findCountryCode, measureRegionFit} from '../origin/region';
+import {
+  findCountryCode,
+  findMirroredAxis,
+  measureRegionFit,
+} from '../origin/region';
 import type {GeoAxis, PageFacts} from '../tableSchema';
 
 interface PlacementContext {
@@ -36,7 +40,7 @@ function listUnsignedAxes({rows, interpretation}: PlacementContext): GeoAxis[] {
 /** With no country to check against, only the paper's own gaps can be reported. */
 function checkWithoutRegion(
   context: PlacementContext,
-  position: LatLng,
+  position: Corner & LatLng,
 ): Warning[] {
   const {
     centralRow,
@@ -51,9 +55,7 @@ function checkWithoutRegion(
   ) {
     return [{kind: 'hemisphere', axis: 'lng'}];
   }
-  if (flags.includes('ambiguousDash') && unsignedAxes.length > 0) {
-    return unsignedAxes.map(axis => ({kind: 'hemisphere', axis}));
-  }
+
   const isUnconfirmed = unsignedAxes.length > 0 || isOrderAssumed(context);
   if (
     isUnconfirmed &&
@@ -61,6 +63,13 @@ function checkWithoutRegion(
     findCountryCode(position) === null
   ) {
     return [{kind: 'sea'}];
+  }
+  const mirroredAxis =
+    mayOmitSigns(context, position) &&
+    !interpretation.isSwapped &&
+    findMirroredAxis(position, unsignedAxes);
+  if (mirroredAxis) {
+    return [{kind: 'hemisphere', axis: mirroredAxis}];
   }
   // On a photo, the headings may be there and unread.
   return isOrderAssumed(context) &&
@@ -70,27 +79,30 @@ function checkWithoutRegion(
     : [];
 }
 
-/**
- * A positive decimal is north or east by convention. That does not hold for
- * bare DMS, or on a paper that has already left out one sign.
- */
+/** A positive decimal is north or east by convention. Bare DMS has no such convention. */
+function mayOmitSigns(
+  {centralRow, facts, choice}: PlacementContext,
+  {format}: Corner,
+): boolean {
+  return (
+    choice.placement.negatedAxes.length > 0 ||
+    facts.flags.includes('ambiguousDash') ||
+    (format === 'dms' && !centralRow.values.some(value => value?.sign))
+  );
+}
+
+/** Lists the unsigned axes on which either sign lands in a named country. */
 function findOpenAxes(context: PlacementContext, corner: Corner): GeoAxis[] {
   const {placement, alternatives} = context.choice;
-  const unsignedAxes = listUnsignedAxes(context);
-  const hasPrintedSign = context.centralRow.values.some(value => value?.sign);
-  const omitsSigns =
-    placement.negatedAxes.length > 0 ||
-    context.facts.flags.includes('ambiguousDash') ||
-    (corner.format === 'dms' && !hasPrintedSign);
-  return unsignedAxes.filter(
-    axis =>
-      omitsSigns &&
-      alternatives.some(
-        ({isSwapped, negatedAxes}) =>
-          isSwapped === placement.isSwapped &&
-          negatedAxes.includes(axis) !== placement.negatedAxes.includes(axis),
-      ),
-  );
+  const isOpen = (axis: GeoAxis) =>
+    alternatives.some(
+      ({isSwapped, negatedAxes}) =>
+        isSwapped === placement.isSwapped &&
+        negatedAxes.includes(axis) !== placement.negatedAxes.includes(axis),
+    );
+  return mayOmitSigns(context, corner)
+    ? listUnsignedAxes(context).filter(isOpen)
+    : [];
 }
 
 function isOrderOpen(context: PlacementContext): boolean {
