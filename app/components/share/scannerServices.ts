@@ -3,7 +3,7 @@ import type {ComponentType} from 'react';
 export interface QrScannerProps {
   /** The camera runs only while this is true. */
   isActive: boolean;
-  /** Called for every code in every frame, so the same `text` repeats. */
+  /** Called for every code in every frame. `text` is empty for binary content. */
   onScan: (text: string) => void;
   onError: () => void;
 }
