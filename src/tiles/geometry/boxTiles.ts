@@ -1,5 +1,5 @@
 import type {BoundingBox} from '../../geo/types';
-import {getRow, listColumnTiles, projectToGrid} from './tile';
+import {getRow, projectToGrid, wrapColumn} from './tile';
 import type {Tile} from './tile';
 
 /** Returns the box's range of tiles at each zoom from 0 to `maxZoom`. */
@@ -32,10 +32,15 @@ export function countBoxTiles(bbox: BoundingBox, maxZoom: number): number {
 
 /** Lists the tiles that overlap `bbox`, from zoom 0 up to `maxZoom`. */
 export function listBoxTiles(bbox: BoundingBox, maxZoom: number): Tile[] {
-  return listTileRanges(bbox, maxZoom).flatMap(
-    ({z, minX, columnCount, minY, maxY}) =>
-      Array.from({length: columnCount}, (_, index) =>
-        listColumnTiles({z, x: minX + index}, minY, maxY),
-      ).flat(),
-  );
+  const tiles: Tile[] = [];
+  for (const range of listTileRanges(bbox, maxZoom)) {
+    const {z, minX, columnCount, minY, maxY} = range;
+    for (let index = 0; index < columnCount; index++) {
+      const x = wrapColumn(minX + index, z);
+      for (let y = minY; y <= maxY; y++) {
+        tiles.push({z, x, y});
+      }
+    }
+  }
+  return tiles;
 }

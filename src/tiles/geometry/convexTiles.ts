@@ -1,4 +1,4 @@
-import {listColumnTiles} from './tile';
+import {getRow, wrapColumn} from './tile';
 import type {GridPoint, Tile} from './tile';
 
 interface Circle extends GridPoint {
@@ -11,61 +11,84 @@ export interface ConvexShape {
   circles: Circle[];
 }
 
-/** Returns the ordinates of the ends of the edge's part inside column `x`. */
-function clipEdge(start: GridPoint, end: GridPoint, x: number): number[] {
+class Interval {
+  min = Infinity;
+  max = -Infinity;
+
+  includeValues(first: number, second: number): void {
+    this.min = Math.min(this.min, first, second);
+    this.max = Math.max(this.max, first, second);
+  }
+}
+
+/** Extends `ordinates` by the edge's part inside column `x`. */
+function clipEdge(
+  start: GridPoint,
+  end: GridPoint,
+  x: number,
+  ordinates: Interval,
+) {
   const left = Math.max(x, Math.min(start.x, end.x));
   const right = Math.min(x + 1, Math.max(start.x, end.x));
-  if (left > right) {
-    return [];
+  // The ends of a vertical edge also belong to its neighbours.
+  if (left <= right && start.x !== end.x) {
+    const slope = (end.y - start.y) / (end.x - start.x);
+    ordinates.includeValues(
+      start.y + slope * (left - start.x),
+      start.y + slope * (right - start.x),
+    );
   }
-  if (start.x === end.x) {
-    return [start.y, end.y];
-  }
-  const slope = (end.y - start.y) / (end.x - start.x);
-  return [
-    start.y + slope * (left - start.x),
-    start.y + slope * (right - start.x),
-  ];
 }
 
-/** Returns the lowest and highest ordinates of the circle inside column `x`. */
-function clipCircle(circle: Circle, x: number): number[] {
+/** Extends `ordinates` by the circle's part inside column `x`. */
+function clipCircle(circle: Circle, x: number, ordinates: Interval) {
   const distance = Math.max(0, x - circle.x, circle.x - (x + 1));
-  if (distance > circle.radius) {
-    return [];
+  if (distance <= circle.radius) {
+    const halfChord = Math.sqrt(circle.radius ** 2 - distance ** 2);
+    ordinates.includeValues(circle.y - halfChord, circle.y + halfChord);
   }
-  const halfChord = Math.sqrt(circle.radius ** 2 - distance ** 2);
-  return [circle.y - halfChord, circle.y + halfChord];
 }
 
-function clipShape({polygon, circles}: ConvexShape, x: number): number[] {
-  const ordinates: number[] = [];
+function computeOrdinates(
+  {polygon, circles}: ConvexShape,
+  x: number,
+): Interval {
+  const ordinates = new Interval();
   polygon.forEach((start, index) =>
-    ordinates.push(
-      ...clipEdge(start, polygon[(index + 1) % polygon.length], x),
-    ),
+    clipEdge(start, polygon[(index + 1) % polygon.length], x, ordinates),
   );
-  circles.forEach(circle => ordinates.push(...clipCircle(circle, x)));
+  circles.forEach(circle => clipCircle(circle, x, ordinates));
   return ordinates;
 }
 
-/** Lists the tiles of zoom `z` that overlap `shape`. */
-export function listConvexTiles(shape: ConvexShape, z: number): Tile[] {
-  const abscissas = shape.polygon.map(({x}) => x);
-  shape.circles.forEach(({x, radius}) =>
-    abscissas.push(x - radius, x + radius),
+function computeAbscissas({polygon, circles}: ConvexShape): Interval {
+  const abscissas = new Interval();
+  polygon.forEach(({x}) => abscissas.includeValues(x, x));
+  circles.forEach(({x, radius}) =>
+    abscissas.includeValues(x - radius, x + radius),
   );
-  const maxX = Math.max(...abscissas);
-  const tiles: Tile[] = [];
-  for (let x = Math.floor(Math.min(...abscissas)); x <= maxX; x++) {
-    const ordinates = clipShape(shape, x);
-    tiles.push(
-      ...listColumnTiles(
-        {z, x},
-        Math.min(...ordinates),
-        Math.max(...ordinates),
-      ),
-    );
+  return abscissas;
+}
+
+/** Lists each tile of zoom `z` that overlaps any of `shapes`, once. */
+export function listConvexTiles(shapes: ConvexShape[], z: number): Tile[] {
+  const rowsByColumn = new Map<number, Set<number>>();
+  function addSpan(x: number, {min, max}: Interval) {
+    const rows = rowsByColumn.get(x) ?? new Set();
+    rowsByColumn.set(x, rows);
+    const lastRow = getRow(max, z);
+    for (let y = getRow(min, z); y <= lastRow; y++) {
+      rows.add(y);
+    }
   }
-  return tiles;
+
+  for (const shape of shapes) {
+    const {min, max} = computeAbscissas(shape);
+    for (let x = Math.floor(min); x <= max; x++) {
+      addSpan(wrapColumn(x, z), computeOrdinates(shape, x));
+    }
+  }
+  return [...rowsByColumn].flatMap(([x, rows]) =>
+    [...rows].map(y => ({z, x, y})),
+  );
 }

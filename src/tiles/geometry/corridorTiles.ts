@@ -57,12 +57,10 @@ export function listCorridorTiles(
   minZoom: number,
   maxZoom: number,
 ): Tile[] {
-  const maxZoomTiles = path
+  const shapes = path
     .slice(1)
-    .flatMap((to, index) =>
-      listConvexTiles(bufferSegment(path[index], to, maxZoom), maxZoom),
-    );
-  const levels = [deduplicateTiles(maxZoomTiles)];
+    .map((to, index) => bufferSegment(path[index], to, maxZoom));
+  const levels = [listConvexTiles(shapes, maxZoom)];
   for (let z = maxZoom; z > minZoom; z--) {
     levels.unshift(deduplicateTiles(levels[0].map(getParentTile)));
   }

@@ -44,20 +44,10 @@ export function getRow(y: number, z: number): number {
   return Math.max(0, Math.min(2 ** z - 1, Math.floor(y)));
 }
 
-/** Lists the tiles of an unwrapped column between two grid ordinates. */
-export function listColumnTiles(
-  {z, x}: TileColumn,
-  minY: number,
-  maxY: number,
-): Tile[] {
+/** Returns the column of the grid that an unwrapped column `x` repeats. */
+export function wrapColumn(x: number, z: number): number {
   const gridSize = 2 ** z;
-  const wrappedX = ((x % gridSize) + gridSize) % gridSize;
-  const lastRow = getRow(maxY, z);
-  const tiles: Tile[] = [];
-  for (let y = getRow(minY, z); y <= lastRow; y++) {
-    tiles.push({z, x: wrappedX, y});
-  }
-  return tiles;
+  return ((x % gridSize) + gridSize) % gridSize;
 }
 
 export function deduplicateTiles(tiles: Tile[]): Tile[] {

@@ -2,7 +2,7 @@ import {unwrapLongitude} from '../../geo/bounds';
 import type {BoundingBox} from '../../geo/types';
 import type {Viewport} from '../../map/types';
 import {listConvexTiles} from './convexTiles';
-import {deduplicateTiles, projectToGrid, unprojectFromGrid} from './tile';
+import {projectToGrid, unprojectFromGrid} from './tile';
 import type {GridPoint, Tile} from './tile';
 
 /** `Viewport.bounds` is omitted: it overstates a rotated or tilted view. */
@@ -56,8 +56,9 @@ export function listViewTiles(
   providerMaxZoom: number,
 ): Tile[] {
   const z = getDrawnZoom(view.zoom, providerMaxZoom);
-  return deduplicateTiles(
-    listConvexTiles({polygon: computeFootprint(view, z), circles: []}, z),
+  return listConvexTiles(
+    [{polygon: computeFootprint(view, z), circles: []}],
+    z,
   );
 }
 
