@@ -17,7 +17,6 @@ const ENTRY_IMPORTS = {
 const PHONE_ONLY_IMPORTS = {
   group: [
     '**/services/*',
-    '@bam.tech/react-native-image-resizer',
     '@dr.pogodin/react-native-fs',
     '@maplibre/maplibre-react-native',
     '@react-native-async-storage/*',
