@@ -6,6 +6,7 @@ import {createStubReader} from '../stubs/stubReader';
 import {createBrowserDeviceServices} from './deviceServices';
 import {browserFilePicker} from './filePicker';
 import {browserFileStore} from './fileStore';
+import {browserImageCropper} from './imageCropper';
 import {browserKeyValueStore} from './keyValueStore';
 import {BrowserMapView} from './map/BrowserMapView';
 import {FILE_STORE_URL} from './map/configureMapLibre';
@@ -45,6 +46,7 @@ export function createBrowserServices(): Services {
     keyValueStore: browserKeyValueStore,
     fileStore: browserFileStore,
     filePicker: browserFilePicker,
+    imageCropper: browserImageCropper,
     secretStore: {
       getSecret: async name => localStorage.getItem(`secret:${name}`),
       setSecret: async (name, value) =>

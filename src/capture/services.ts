@@ -30,6 +30,18 @@ export interface ImageEncoder {
   encodeJpeg(sourceUri: string, options: JpegOptions): Promise<PageImage>;
 }
 
+export interface PixelRect {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface ImageCropper {
+  /** Returns the URI of a temporary image of `rect`, which lies within the source. */
+  cropImage(sourceUri: string, rect: PixelRect): Promise<string>;
+}
+
 /** The `code` of the error with which a PdfRenderer rejects an encrypted PDF. */
 export const PDF_PASSWORD_ERROR_CODE = 'E_PDF_PASSWORD';
 
@@ -53,6 +65,7 @@ export interface SecretStore {
 export interface CaptureServices {
   filePicker: FilePicker;
   imageEncoder: ImageEncoder;
+  imageCropper: ImageCropper;
   pdfRenderer: PdfRenderer;
   deviceReader: TableReader;
   secretStore: SecretStore;

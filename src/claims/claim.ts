@@ -47,7 +47,7 @@ export const claimSchema = z.object({
   deleted: z.boolean(),
   /** A random id for each edit, oldest first. Orders versions without a clock. */
   revisionIds: z.array(z.string()).min(1),
-  /** The photo in `source.photos` that shows the table. Device-local. */
+  /** The id of the first of `source.photos`. Device-local. */
   sourcePhotoId: z.uuid().optional(),
   /** The input from which Review derived `points`. Device-local. */
   source: z

@@ -8,9 +8,15 @@ import type {AppThunk} from './store';
  */
 export function deleteUnusedPhotos(photos: SourcePhoto[]): AppThunk {
   return async (_dispatch, getState, {services}) => {
-    const usedPhotos = selectClaims(getState()).flatMap(
-      claim => claim.source?.photos ?? [],
-    );
+    const state = getState();
+    const drafts = Object.values({
+      ...state.drafts.storedById,
+      ...state.drafts.byId,
+    });
+    const usedPhotos = [
+      ...selectClaims(state).flatMap(claim => claim.source?.photos ?? []),
+      ...drafts.flatMap(draft => draft.pages),
+    ];
     const usedIds = new Set(usedPhotos.map(photo => photo.id));
     await Promise.allSettled(
       photos

@@ -3,8 +3,10 @@ import {cameraCollection} from '../map/camera';
 import {DEFAULT_SETTINGS, settingsCollection} from '../settings/settings';
 import {claimsLoaded} from './claimsSlice';
 import {foregroundChanged, networkChanged} from './deviceSlice';
+import {loadDrafts, startDraftPersistence} from './draftPersistence';
 import {lastCameraChanged} from './mapSlice';
 import {startOfflineMaps} from './packThunks';
+import {startReadQueue} from './readQueue';
 import {settingsChanged} from './settingsSlice';
 import {loadCollection} from './storageSlice';
 import type {AppThunk} from './store';
@@ -17,11 +19,14 @@ export function startApp(): AppThunk {
       dispatch(loadCollection(settingsCollection)),
       dispatch(loadCollection(cameraCollection)),
       dispatch(loadCollection(claimCollection)),
+      dispatch(loadDrafts()),
     ]);
     dispatch(settingsChanged(settings.at(0) ?? DEFAULT_SETTINGS));
     dispatch(lastCameraChanged(cameras.at(0)));
     dispatch(claimsLoaded(claims));
 
+    dispatch(startDraftPersistence());
+    dispatch(startReadQueue());
     deviceMonitor.watchNetwork(isOnline => dispatch(networkChanged(isOnline)));
     deviceMonitor.watchForeground(isForeground =>
       dispatch(foregroundChanged(isForeground)),

@@ -6,11 +6,13 @@ import {
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
 import type {LimitFunction} from 'p-limit';
+import type {ReadTask} from '../reading/readTask';
 import type {CoreServices} from '../services';
 import {createTileRuntime} from '../tiles/runtime';
 import type {TileRuntime} from '../tiles/runtime';
 import {claimsReducer} from './claimsSlice';
 import {deviceReducer} from './deviceSlice';
+import {draftsReducer} from './draftsSlice';
 import {mapReducer} from './mapSlice';
 import {packsReducer} from './packsSlice';
 import {settingsReducer} from './settingsSlice';
@@ -22,12 +24,15 @@ export interface ThunkContext {
   services: CoreServices;
   /** Serializes read-modify-write cycles on stored records. Not reentrant. */
   runExclusive: LimitFunction;
+  /** By draft id. */
+  activeReads: Map<string, ReadTask<unknown>>;
   tiles: TileRuntime;
 }
 
 const rootReducer = combineReducers({
   claims: claimsReducer,
   device: deviceReducer,
+  drafts: draftsReducer,
   map: mapReducer,
   packs: packsReducer,
   settings: settingsReducer,
@@ -39,6 +44,7 @@ export function createAppStore(services: CoreServices) {
   const extra: ThunkContext = {
     services,
     runExclusive: pLimit(1),
+    activeReads: new Map(),
     tiles: createTileRuntime(services),
   };
   return configureStore({

@@ -1,9 +1,9 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {createClaimSearch} from '../../../src/claims/search';
 import {selectClaims} from '../../../src/redux/claimsSlice';
 import {selectUnreadableRecordCount} from '../../../src/redux/storageSlice';
+import {createTextSearch} from '../../../src/util/textSearch';
 import {AppText} from '../../common/AppText';
 import {Banner} from '../../common/Banner';
 import {Button} from '../../common/Button';
@@ -25,7 +25,10 @@ export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
   const unreadableCount = useAppSelector(selectUnreadableRecordCount);
   const [query, setQuery] = useState('');
   const [downloadClaimId, setDownloadClaimId] = useState<string | null>(null);
-  const searchClaims = useMemo(() => createClaimSearch(claims), [claims]);
+  const searchClaims = useMemo(
+    () => createTextSearch(claims, claim => claim.name),
+    [claims],
+  );
   const matches = useMemo(() => searchClaims(query), [searchClaims, query]);
   const openClaim = useCallback(
     (claimId: string) => navigation.navigate('ClaimDetail', {claimId}),
