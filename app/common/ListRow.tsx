@@ -16,6 +16,7 @@ interface Props {
   onPress?: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  testID?: string;
 }
 
 export function ListRow({
@@ -26,6 +27,7 @@ export function ListRow({
   onPress,
   isDestructive,
   isDisabled,
+  testID,
 }: Props) {
   const content = (
     <>
@@ -48,6 +50,7 @@ export function ListRow({
   );
   return onPress ? (
     <Touchable
+      testID={testID}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}>

@@ -18,6 +18,8 @@ interface Props extends PropsWithChildren {
   onHidden?: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** A virtualized list, shown beneath `children`. It cannot be nested in them. */
+  list?: ReactNode;
 }
 
 /** A modal bottom sheet. Toasts draw beneath it, so show errors in its content. */
@@ -27,6 +29,7 @@ export function Sheet({
   onClose,
   onHidden,
   footer,
+  list,
   children,
 }: Props) {
   const {t} = useTranslation();
@@ -60,9 +63,11 @@ export function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
+            style={list !== undefined && styles.listHeader}
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          {list}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -81,6 +86,7 @@ const styles = StyleSheet.create({
   },
   header: {padding: spacing.sm, paddingLeft: spacing.lg},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  listHeader: {flexShrink: 0},
   footer: {
     gap: spacing.sm,
     paddingTop: spacing.lg,

@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getCountryName} from '../../src/coordinates';
 import type {LatLng} from '../../src/geo/types';
 import {
   convertArea,
@@ -8,6 +9,7 @@ import {
   convertDistance,
 } from '../../src/settings/units';
 import type {Quantity} from '../../src/settings/units';
+import {useLanguage} from '../providers/LanguageProvider';
 import {useAppSelector} from '../providers/storeHooks';
 
 /** Six decimals resolve about 0.1 m. */
@@ -22,6 +24,7 @@ export function formatLatLng({lat, lng}: LatLng): string {
 /** Returns formatters for the user's language and unit system. */
 export function useFormatters() {
   const {t} = useTranslation();
+  const language = useLanguage();
   const units = useAppSelector(state => state.settings.units);
 
   return useMemo(() => {
@@ -38,8 +41,10 @@ export function useFormatters() {
       formatLargeArea: (areaM2: number) =>
         formatQuantity(convertArea(areaM2, units, 'largeArea')),
       formatBytes: (bytes: number) => formatQuantity(convertBytes(bytes)),
+      formatCountry: (countryCode: string) =>
+        getCountryName(countryCode, language),
       formatDateTime: (isoDateTime: string) =>
         format(isoDateTime, t('common.dateTimePattern')),
     };
-  }, [t, units]);
+  }, [t, language, units]);
 }

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {CaptureScreen} from '../components/capture/CaptureScreen';
 import {MapScreen} from '../components/map/MapScreen';
 import {MarkersScreen} from '../components/markers/MarkersScreen';
 import {SettingsScreen} from '../components/settings/SettingsScreen';
@@ -19,6 +20,7 @@ export function TabNavigator() {
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Markers" component={MarkersScreen} />
+      <Tab.Screen name="Capture" component={CaptureScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -18,6 +18,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Review: {draftId: string};
+  AddPage: {draftId: string; isRetake: boolean};
   Photo: {photo: SourcePhoto; region?: PageRegion};
   ClaimDetail: {claimId: string};
   ShareQr: {claimId: string};

@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectClaim} from '../../../src/redux/claimsSlice';
-import {deleteClaim} from '../../../src/redux/claimThunks';
+import {
+  deleteClaimAndDraft,
+  openClaimDraft,
+} from '../../../src/redux/draftThunks';
 import {Button} from '../../common/Button';
 import {Card} from '../../common/Card';
 import {ClaimStatistics} from '../../common/ClaimStatistics';
@@ -35,10 +38,8 @@ export function ClaimDetailScreen({
   const [sheet, setSheet] = useState<ClaimSheet | null>(null);
   const closeSheet = () => setSheet(null);
 
-  function editPoints() {}
-
   async function deleteAndLeave() {
-    await dispatch(deleteClaim(claimId));
+    await dispatch(deleteClaimAndDraft(claimId));
     navigation.goBack();
     showToast('success', t('claim.deleted'));
   }
@@ -66,7 +67,11 @@ export function ClaimDetailScreen({
       </MapCard>
       <ClaimActions
         claim={claim}
-        onEditPoints={editPoints}
+        onEditPoints={() =>
+          navigation.navigate('Review', {
+            draftId: dispatch(openClaimDraft(claim)),
+          })
+        }
         onOpenSheet={setSheet}
       />
       <Card>

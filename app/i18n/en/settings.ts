@@ -27,6 +27,11 @@ export const settings = {
     testMisread:
       'The server answered, but misread the test picture. Check that the model can see images.',
   },
+  unsaved: {
+    title: 'Leave without saving?',
+    message: 'Your changes on this screen have not been saved.',
+    discard: 'Leave',
+  },
   about: {
     title: 'About',
     summary: 'Version, privacy and licences',

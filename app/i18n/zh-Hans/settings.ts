@@ -28,6 +28,11 @@ export const settings: typeof english = {
     testPassed: '服务器正确识别了测试图片。',
     testMisread: '服务器有响应，但未能正确识别测试图片。请确认该模型支持图像。',
   },
+  unsaved: {
+    title: '不保存就离开？',
+    message: '此页面上的更改尚未保存。',
+    discard: '离开',
+  },
   about: {
     title: '关于',
     summary: '版本、隐私与许可',

@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {selectDrafts} from '../../../src/redux/draftsSlice';
+import {discardDraft} from '../../../src/redux/draftThunks';
+import {ConfirmSheet} from '../../common/ConfirmSheet';
+import {SectionHeading} from '../../common/Section';
+import {useAppDispatch, useAppSelector} from '../../providers/storeHooks';
+import {DraftCard} from './DraftCard';
+
+export function DraftList({onOpen}: {onOpen: (draftId: string) => void}) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const drafts = useAppSelector(selectDrafts);
+  const [draftIdToDelete, setDraftIdToDelete] = useState<string | null>(null);
+
+  return (
+    <>
+      {drafts.length > 0 && (
+        <SectionHeading title={t('capture.drafts.title')} />
+      )}
+      {drafts.map(draft => (
+        <DraftCard
+          key={draft.id}
+          draft={draft}
+          onOpen={() => onOpen(draft.id)}
+          onDelete={() => setDraftIdToDelete(draft.id)}
+        />
+      ))}
+      <ConfirmSheet
+        isVisible={draftIdToDelete !== null}
+        title={t('capture.drafts.deleteTitle')}
+        message={t('capture.drafts.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={async () =>
+          draftIdToDelete && dispatch(discardDraft(draftIdToDelete))
+        }
+        onClose={() => setDraftIdToDelete(null)}
+      />
+    </>
+  );
+}

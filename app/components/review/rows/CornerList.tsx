@@ -1,0 +1,86 @@
+import {useMemo} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ListRenderItemInfo} from 'react-native';
+import type {CornerRow} from '../../../../src/coordinates';
+import {groupBy} from '../../../../src/coordinates/collections';
+import {KeyboardAwareList} from '../../../common/KeyboardAwareList';
+import {spacing} from '../../../styles/theme';
+import type {ReviewProps} from '../reviewProps';
+import {CornerCard} from './CornerCard';
+import {RowEditor} from './RowEditor';
+import type {RowActions} from './useRowActions';
+import {useScrollToRow} from './useScrollToRow';
+
+/** Keeps the symbol keys and the row's buttons, beneath the fields, above the keyboard. */
+const KEYBOARD_GAP_PT = 140;
+/** Holds the rows still when typing adds or removes a banner above them. */
+const SCROLL_ANCHOR = {minIndexForVisible: 0};
+
+interface Props extends ReviewProps {
+  rowActions: RowActions;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+export function CornerList({
+  draft,
+  derivation,
+  rowActions,
+  header,
+  footer,
+}: Props) {
+  const {rows, corners, warnings, interpretation} = derivation;
+  const {selectedRowId, selectRow, scrollRequest} = rowActions;
+  const warningsByRowId = useMemo(
+    () => groupBy(warnings, warning => warning.rowId),
+    [warnings],
+  );
+  const scrollProps = useScrollToRow(rows, scrollRequest);
+
+  function renderRow({item: row, index}: ListRenderItemInfo<CornerRow>) {
+    const cardProps = {
+      draftId: draft.id,
+      row,
+      index,
+      warnings: warningsByRowId.get(row.id),
+      photo: draft.pages.find(page => page.id === row.photoId),
+      onSelect: selectRow,
+    };
+    return row.id === selectedRowId ? (
+      <RowEditor
+        {...cardProps}
+        interpretation={interpretation}
+        previousRowId={rows[index - 1]?.id}
+        nextRowId={rows[index + 1]?.id}
+        rowActions={rowActions}
+      />
+    ) : (
+      <CornerCard {...cardProps} corner={corners[index]} />
+    );
+  }
+
+  return (
+    <KeyboardAwareList
+      {...scrollProps}
+      testID="corner-list"
+      data={rows}
+      keyExtractor={row => row.id}
+      renderItem={renderRow}
+      keyboardGap={KEYBOARD_GAP_PT}
+      maintainVisibleContentPosition={
+        selectedRowId === null ? undefined : SCROLL_ANCHOR
+      }
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+// Rows have margins, because a virtualized list does not measure `gap`.
+const styles = StyleSheet.create({
+  content: {padding: spacing.md},
+  footer: {marginTop: spacing.sm},
+});

@@ -1,0 +1,46 @@
+import {useEffect, useEffectEvent, useRef} from 'react';
+import type {FlatList} from 'react-native';
+import type {CornerRow} from '../../../../src/coordinates';
+
+/** Gives the list time to render and measure the rows around a new offset. */
+const RETRY_DELAY_MS = 120;
+
+/** Returns the list props that bring the requested row into view, rendered or not. */
+export function useScrollToRow(
+  rows: CornerRow[],
+  request: {rowId: string} | null,
+) {
+  const ref = useRef<FlatList<CornerRow>>(null);
+
+  function scrollToIndex(index: number) {
+    const list = ref.current;
+    if (list?.props.data && index >= 0 && index < list.props.data.length) {
+      list.scrollToIndex({index, viewPosition: 0.1});
+    }
+  }
+
+  const scrollToRow = useEffectEvent((rowId: string) =>
+    scrollToIndex(rows.findIndex(row => row.id === rowId)),
+  );
+  useEffect(() => {
+    if (request) {
+      scrollToRow(request.rowId);
+    }
+  }, [request]);
+
+  function onScrollToIndexFailed({
+    index,
+    averageItemLength,
+  }: {
+    index: number;
+    averageItemLength: number;
+  }) {
+    ref.current?.scrollToOffset({
+      offset: index * averageItemLength,
+      animated: false,
+    });
+    setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
+  }
+
+  return {ref, onScrollToIndexFailed};
+}

@@ -1,0 +1,146 @@
+import type {review as english} from '../en/review';
+
+export const review: typeof english = {
+  title: '核对拐点',
+  addPoint: '添加坐标点',
+  addPage: '再添加一页',
+  retake: '重拍',
+  swap: '对调两列',
+  swappedByHand: '您已对调两列。',
+  swapBack: '调回',
+  choose: '选择',
+  change: '更改',
+  show: '查看',
+  putInOrder: '自动排序',
+  atSea: '海上',
+  noPoints: '地图上还没有点',
+  openPhoto: '在原件上查看',
+  flaggedRows_one: '有 {{count, number}} 行需要核对。',
+  flaggedRows_other: '有 {{count, number}} 行需要核对。',
+  draftNotStored: '草稿未能存储，关闭应用后会丢失。请清理手机存储空间。',
+  noCoordinates: '没有找到坐标。请清晰地拍摄有坐标表的那一页，或手动输入坐标。',
+  emptyPages_one:
+    '第 {{numbers}} 页没有找到拐点。如果上面有拐点，请重新添加或手动输入。',
+  emptyPages_other:
+    '第 {{numbers}} 页没有找到拐点。如果上面有拐点，请重新添加或手动输入。',
+  readByServer:
+    '以下内容由您的服务器识别，它不会提示没把握的地方。请逐行与原件核对。',
+  reading: {
+    title: '正在识别…',
+    pagePrefix: '第 {{number}} 页，共 {{total}} 页。',
+    onDevice: '照片不会离开本机。',
+    onServer: '照片将发送到您的服务器。',
+    useDevice: '在本机识别',
+  },
+  late: {
+    message: '照片已识别完成。您输入的内容没有改动。',
+    dismiss: '保留我输入的',
+    append: '追加识别结果',
+    replace: '替换我输入的',
+  },
+  fixes: {
+    revert: '还原',
+    applyAgain: '重新应用',
+    swap: {
+      suriname: '已按苏里南文件的写法对调两列',
+      range: '纬度不可能超过 90°，已对调两列',
+      region: '已对调两列，使拐点落在{{country}}',
+    },
+    hemisphere: {
+      south: '文件来自{{country}}，纬度已按南纬处理',
+      west: '文件来自{{country}}，经度已按西经处理',
+      both: '文件来自{{country}}，坐标已按南纬、西经处理',
+    },
+    datum:
+      '已从文件的 {{datum}} 坐标系转换为 GPS 使用的 WGS84，拐点移动了 {{distance}}',
+    reverted: {
+      swap: '两列已恢复为原件顺序',
+      hemisphere: '坐标按原件处理，未补充南纬或西经',
+      datum: '已忽略文件的坐标系，坐标按 WGS84 处理',
+    },
+  },
+  zone: {
+    question: '这些是 UTM 坐标，但带号不明确。请选择带号以确定拐点位置。',
+    choose: '选择带号',
+    title: '矿权在哪里？',
+    search: '按国家或带号搜索',
+    noMatch: '没有哪个带号能让这些坐标落在那里。请检查数字和两列的顺序。',
+    likely: '可能',
+    north: 'UTM {{number}} 带（北半球）',
+    south: 'UTM {{number}} 带（南半球）',
+    surinameTm: '苏里南 TM（国家坐标网）',
+  },
+  parcel: {
+    question: '这份文件包含多个区块。请选择要保存的一个。',
+    choose: '选择区块',
+    unnamed: '区块 {{number}}',
+    current: '{{name}}（文件中共 {{total}} 个区块）',
+  },
+  formats: {
+    dms: '度分秒',
+    decimal: '十进制度',
+    utm: 'UTM',
+  },
+  axes: {
+    lat: '纬度',
+    lng: '经度',
+    easting: '东坐标',
+    northing: '北坐标',
+  },
+  symbols: {
+    degrees: '度符号',
+    minutes: '分符号',
+    seconds: '秒符号',
+    minus: '负号',
+    decimalPoint: '小数点',
+  },
+  row: {
+    label: '点号',
+    rawText: '识别原文：{{text}}',
+    noPosition: '尚无位置',
+    editHint: '编辑此点',
+    confirm: '与原件一致',
+    delete: '删除此点',
+    deleted: '已删除点 {{label}}。',
+    moveUp: '上移',
+    moveDown: '下移',
+    next: '下一个点',
+    done: '完成',
+  },
+  photo: {
+    title: '原件',
+    zoomIn: '放大',
+    zoomOut: '缩小',
+  },
+  save: {
+    title: '保存为',
+    kinds: {
+      polygon: '矿权',
+      markers: '标记点',
+    },
+    kindHints: {
+      polygon: '拐点连成边界，并计算面积。',
+      markers: '每个点单独标记，不连成边界。',
+    },
+    submit: {
+      polygon: '保存矿权',
+      markers: '保存标记点',
+    },
+    tooFew: {
+      polygon: '矿权至少需要 3 个拐点。请继续添加，或保存为标记点。',
+      markers: '还没有可用的点。请至少填好一个。',
+    },
+    confirmTitle: '仍有警告，要保存吗？',
+    anyway: '仍然保存',
+    goBack: '返回核对',
+    omittedRows_one: '有 {{count, number}} 行无法识别，不会保存：{{labels}}',
+    omittedRows_other: '有 {{count, number}} 行无法识别，不会保存：{{labels}}',
+    unreadPages_one:
+      '有 {{count}} 页尚未识别到列表中。除非您已手动输入，否则上面的拐点不会保存。',
+    unreadPages_other:
+      '有 {{count}} 页尚未识别到列表中。除非您已手动输入，否则上面的拐点不会保存。',
+    outdated: '您开始编辑后，此矿权又被修改过。保存将以您的名称和拐点为准。',
+    moreWarnings_one: '另有 {{count, number}} 条警告。',
+    moreWarnings_other: '另有 {{count, number}} 条警告。',
+  },
+};
