@@ -24,6 +24,9 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
 ];
 
+/** Adds .mjs, which Jest's default pattern and the preset's omit. */
+const transform = {'\\.(m?js|tsx?)$': 'babel-jest'};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -32,6 +35,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/phone/'],
+      transform,
       transformIgnorePatterns,
     },
     {
@@ -43,6 +47,7 @@ module.exports = {
         '<rootDir>/__tests__/phone/setup.js',
       ],
       testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
+      transform,
       transformIgnorePatterns,
     },
   ],
