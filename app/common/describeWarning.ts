@@ -43,6 +43,11 @@ export function describeWarning(
         area: formatArea(warning.areaM2),
         statedArea: formatArea(warning.statedAreaM2),
       });
+    case 'count':
+      return translate('count', {
+        statedCount: String(warning.statedCount),
+        rowCount: String(warning.rowCount),
+      });
     case 'gap':
       return translate('gap', {missingRow: warning.missingLabel});
     case 'datum':

@@ -57,6 +57,7 @@ export type WarningDetail =
   | {kind: 'outlier' | 'mismatch'; distanceM: number}
   | {kind: 'crossing' | 'duplicate'; otherRowLabel: string}
   | {kind: 'area'; statedAreaM2: number; areaM2: number}
+  | {kind: 'count'; statedCount: number; rowCount: number}
   | {kind: 'gap'; missingLabel: string}
   | {kind: 'datum'; datumName: string; isAmbiguous: boolean}
   | {kind: 'region'; countryCode: string}

@@ -20,6 +20,7 @@ import {findNotationWarnings} from './warnings/notationWarnings';
 import {findNumberingWarnings} from './warnings/numberingWarnings';
 import {
   findAreaWarnings,
+  findCountWarnings,
   findReaderWarnings,
   isUnsupportedGrid,
 } from './warnings/paperWarnings';
@@ -33,6 +34,7 @@ function findTableWarnings(
   const isSaved = table.facts.flags.includes('savedPoints');
   const warnings = findReaderWarnings(table).concat(
     findRowWarnings(table, corners, interpretation),
+    findCountWarnings(table),
     isSaved ? [] : findNumberingWarnings(table.selection.rows),
     isSaved ? [] : findNotationWarnings(table),
   );

@@ -86,6 +86,7 @@ const pageFlagSchema = z.enum([
   'doubtfulZone',
   'doubtfulDatum',
   'doubtfulHeading',
+  'unknownHeading',
   'ambiguousDash',
   'savedPoints',
 ]);
@@ -97,6 +98,8 @@ export const pageFactsSchema = statementsSchema.extend({
   /** ISO 3166-1 alpha-2 codes of the countries that the paper names. */
   countryCodes: z.array(z.string()),
   flags: z.array(pageFlagSchema),
+  /** The number of corners that the paper states. */
+  cornerCount: z.int().optional(),
   /** The hemispheres that a note gives, as in "all latitudes are south". */
   notedDirections: z.array(directionSchema).optional(),
 });

@@ -32,6 +32,8 @@ export const warnings = {
     'Corner {{row}} is on the same spot as corner {{otherRow}}. Check both, or delete one.',
   area: 'The corners enclose {{area}}, but the paper says {{statedArea}}. Look for a wrong digit or a missing corner.',
   gap: 'Corner {{missingRow}} is missing before corner {{row}}. Add it if it is on the paper.',
+  count:
+    'The paper speaks of {{statedCount}} corners, but the list has {{rowCount}}. Add the missing ones.',
   repeatedLabel:
     'Two corners are called {{row}}. Check that both belong to this claim.',
   stray:

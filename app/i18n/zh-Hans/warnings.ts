@@ -29,6 +29,8 @@ export const warnings: typeof englishWarnings = {
     '拐点 {{row}} 与拐点 {{otherRow}} 位置相同。请核对，或删除其中一个。',
   area: '拐点围成的面积是 {{area}}，但文件上写的是 {{statedArea}}。请检查是否有数字错误或漏掉拐点。',
   gap: '拐点 {{row}} 之前缺少拐点 {{missingRow}}。如果文件上有，请补上。',
+  count:
+    '文件写明有 {{statedCount}} 个拐点，但列表中只有 {{rowCount}} 个。请补上缺少的拐点。',
   repeatedLabel: '有两个拐点的编号都是 {{row}}。请确认它们都属于这个矿区。',
   stray: '点 {{row}} 没有和其他拐点列在一起。如果它不是拐点，请删除。',
   datum:

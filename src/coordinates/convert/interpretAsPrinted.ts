@@ -22,7 +22,8 @@ function chooseUnit(rows: readonly ParsedRow[], facts: PageFacts): Unit {
   if (fitsUtm) {
     return facts.zones.length > 0 ? 'metres' : (headingUnit ?? 'metres');
   }
-  return headingUnit === 'metres' && rows.some(inferGridFirstAxis)
+  const namesGrid = facts.zones.length > 0 || facts.flags.includes('utm');
+  return namesGrid && headingUnit !== 'degrees' && rows.some(inferGridFirstAxis)
     ? 'metres'
     : 'degrees';
 }

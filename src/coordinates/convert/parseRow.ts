@@ -1,5 +1,6 @@
 import type {CornerRow, GeoAxis, Unit} from '../tableSchema';
 import {getDirectionAxis, getOtherAxis} from '../value/axisWords';
+import {MIN_GRID_VALUE_M} from '../value/numeral';
 import {parseValue} from '../value/parseValue';
 import type {ParsedValue} from '../value/parseValue';
 
@@ -12,8 +13,6 @@ export interface ParsedRow {
   /** The axis of the first value, according to the row's hemisphere letters. */
   firstAxis: GeoAxis | undefined;
 }
-
-const MIN_GRID_VALUE_M = 10_000;
 
 export function isBlankRow({values, rawText}: CornerRow): boolean {
   return values[0].trim() === '' && values[1].trim() === '' && rawText === '';

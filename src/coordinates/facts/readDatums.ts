@@ -31,8 +31,13 @@ const CONTEXT_AFTER_PATTERN = new RegExp(
 );
 const LOCATIVE_PATTERN =
   /(?:naar|nabij|bij|te|van|vanaf|weg|haven|veld|ressort|near|to|at|from|of)\W*$/;
-const UNKNOWN_DATUM_PATTERN =
-  /\b[Dd](?:atum|ATUM)(?: ?[:=]\s*([A-Z][A-Za-z]{2,}(?: ?\d{2,4})?)|\s+([A-Z][A-Za-z]{2,} ?(?:19)?\d\d))\b(?! ?\d|, \d)/;
+const UNKNOWN_DATUM_PATTERNS = [
+  /\bdatum(?: horizontal| geodesico)? ?[:=]\s{0,4}([a-z]{3,20}(?: \d{2,4}\b)?)/gi,
+  /\b(?:[Dd]atum|DATUM)(?: is| of| de)?\s{1,4}([A-Z][A-Za-z]{2,20}(?: \d{2,4}\b)?)/g,
+  /\b([A-Z][A-Za-z]{2,20}(?: \d{2,4})?) (?:[Dd]atum|DATUM)\b(?! ?[:=]| [Pp](?:ost|eg))/g,
+];
+const NOT_A_DATUM_PATTERN =
+  /^(?:the|from|map|chart|post|peg|point|pillar|corner|beacon|line|level|mean|msl|gps|wgs|utm|zon[ae]|horizontal|vertical|geode.*|coord.*|lat.*|lon.*|north.*|east.*)$/i;
 const EPSG_PATTERN = /epsg\W{0,3}(\d{4,5})/i;
 
 /** Matches lookalike characters, and any one wrong letter in a long word. */
@@ -120,16 +125,23 @@ export function readDatumNames(foldedText: string): string[] {
   ];
 }
 
-/** Finds a sign of some other datum, for a paper that names no known one. */
+/** Finds a sign of some other datum. In Dutch, "datum" is more often the date. */
 export function readUnknownDatumName(
   text: string,
-  foldedText: string,
+  isDutch: boolean,
 ): string | undefined {
-  const match = UNKNOWN_DATUM_PATTERN.exec(text);
+  const foldedText = text.toLowerCase();
   const ellipsoid = getEllipsoidPatterns().find(
     ({pattern}) => foldedText.search(pattern) >= 0,
   );
+  const names = isDutch
+    ? []
+    : UNKNOWN_DATUM_PATTERNS.flatMap(pattern =>
+        Array.from(text.matchAll(pattern), match => match[1]),
+      );
   return (
-    ellipsoid?.name ?? EPSG_PATTERN.exec(text)?.[0] ?? match?.[1] ?? match?.[2]
+    ellipsoid?.name ??
+    EPSG_PATTERN.exec(text)?.[0] ??
+    names.find(name => !NOT_A_DATUM_PATTERN.test(name))
   );
 }

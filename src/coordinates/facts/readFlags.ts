@@ -7,7 +7,7 @@ const FLAG_TERMS: [PageFlag, string[]][] = [
     'dutch',
     [
       'breedte|lengte|hoekpunt|coordinaten|republiek|mijnbouw|volgende|begrensd|vergunning|landmeter|ongeveer|figuratieve|concessie|perceel',
-      '\\b(?:punt|punten|het|wordt|terrein|gelegen|oost|noord|zuid|kaart|schaal|gebied)\\b',
+      '\\b(?:punt|punten|het|wordt|terrein|gelegen|oost|noord|zuid|kaart|schaal|gebied|plaats|maart|handtekening)\\b',
       '(?:^|[^a-z.])(?:[wo]\\. ?l|wl|[nz]\\.? ?br)(?![a-z])|[^a-z][nz]b[^a-z][^\\n]{0,30}[^a-z]ol(?![a-z])',
     ],
   ],

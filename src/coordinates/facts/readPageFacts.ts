@@ -3,8 +3,13 @@ import {getLineText, isIdeograph} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 import type {Entry} from '../table/entry';
 import type {PageFacts, PageFlag, Statements} from '../tableSchema';
-import {normalizeText, removeAccents} from '../value/normalizeText';
+import {
+  joinAcronyms,
+  normalizeText,
+  removeAccents,
+} from '../value/normalizeText';
 import {readAreas} from './readAreas';
+import {readCornerCount} from './readCornerCount';
 import {readDatumNames, readUnknownDatumName} from './readDatums';
 import {readFlags} from './readFlags';
 import {readNotedDirections} from './readNotedDirections';
@@ -37,16 +42,16 @@ export function mergeStatements(statements: readonly Statements[]): Statements {
 }
 
 function simplifyText(text: string): string {
-  return removeAccents(normalizeText(text));
+  return joinAcronyms(removeAccents(normalizeText(text)));
 }
 
-/** Returns '' for a line of numbers and single letters, which states no fact. */
-function getFactText({line}: ScannedLine): string {
+/** Returns '' for a row of numbers and single letters, which states no fact. */
+function getFactText({line, pairs}: ScannedLine): string {
   const hasWord = line.tokens.some(
     token =>
       token.type === 'word' && (token.text.length > 1 || isIdeograph(token)),
   );
-  return hasWord ? simplifyText(getLineText(line)) : '';
+  return hasWord || pairs.length === 0 ? simplifyText(getLineText(line)) : '';
 }
 
 function readStatements(
@@ -58,7 +63,7 @@ function readStatements(
   }
   const foldedText = text.toLowerCase();
   return {
-    zones: readZones(text).map(zone =>
+    zones: readZones(text.replace(/ {2,}/g, ' ')).map(zone =>
       hemisphere ? {hemisphere, ...zone} : zone,
     ),
     datumNames: readDatumNames(foldedText),
@@ -91,11 +96,29 @@ function readDoubtFlags(
   ];
 }
 
+/** True if the first row stands under column headings that name no axis. */
+function hasUnknownHeading(
+  {source: {line, index, heading}}: Entry,
+  lines: readonly ScannedLine[],
+): boolean {
+  const above = index > 0 && !heading ? lines[index - 1].line : undefined;
+  return (
+    above !== undefined &&
+    !above.isProse &&
+    above.cells.length === line.cells.length &&
+    (line.cells.length > 1 || /^\w+(?:,\w+)+$/.test(above.cells[0].text))
+  );
+}
+
 function readEntryFlags(
   entries: readonly Entry[],
+  lines: readonly ScannedLine[],
   isBlurred: boolean,
 ): PageFlag[] {
   const flags: PageFlag[] = isBlurred ? ['blurred'] : [];
+  if (entries.length > 0 && hasUnknownHeading(entries[0], lines)) {
+    flags.push('unknownHeading');
+  }
   if (entries.some(entry => entry.hasAmbiguousDash)) {
     flags.push('ambiguousDash');
   }
@@ -121,11 +144,12 @@ export function readPageFacts(
     `${getFactText(line)}\n${zoneTexts[index]}`.trim(),
   );
   const text = lineTexts.filter(Boolean).join('\n');
-  const flags = earlier.flags.concat(readEntryFlags(entries, isBlurred));
+  const flags = earlier.flags.concat(readEntryFlags(entries, lines, isBlurred));
   if (text === '') {
     return {...earlier, flags: removeDuplicates(flags), lineStatements: []};
   }
-  const foldedText = text.toLowerCase();
+  const foldedText = text.toLowerCase().replace(/ {2,}/g, ' ');
+  flags.push(...readFlags(foldedText));
   const hemisphere = readStatedHemisphere(text);
   const lineStatements = lineTexts.map(lineText =>
     readStatements(lineText, hemisphere),
@@ -136,7 +160,7 @@ export function readPageFacts(
   ]);
   const unknownDatumName =
     datumNames.length === 0
-      ? readUnknownDatumName(text, foldedText)
+      ? readUnknownDatumName(text, flags.includes('dutch'))
       : undefined;
   const doubtFlags = lines.flatMap((line, index) =>
     readDoubtFlags(line, lineStatements[index]),
@@ -152,6 +176,7 @@ export function readPageFacts(
   return {
     zones,
     areas,
+    cornerCount: earlier.cornerCount ?? readCornerCount(foldedText),
     notedDirections: removeDuplicates([
       ...(earlier.notedDirections ?? []),
       ...readNotedDirections(noteTexts.join('\n').toLowerCase()),
@@ -160,7 +185,7 @@ export function readPageFacts(
     countryCodes: removeDuplicates(
       earlier.countryCodes.concat(findCountryCodes(text)),
     ),
-    flags: removeDuplicates(flags.concat(readFlags(foldedText), doubtFlags)),
+    flags: removeDuplicates(flags.concat(doubtFlags)),
     lineStatements,
   };
 }

@@ -6,8 +6,8 @@ import {findEpsgRange} from './readDatums';
 const NORTH_SOUTH =
   'north|noord|norte|nord|utara|south|zuid|selatan|sud|sur|sul';
 const ZONE_PATTERN = new RegExp(
-  '(z[o0]n[ae]s?|fusos?|husos?|fuseau|utm)(?:\\s*\\(?utm\\)?)?[\\s:=._(-]{0,6}(?:n[°o]\\.? ?)?' +
-    `(\\d\\d?)(?![\\d°']|[.,]\\d| \\d{3}\\b)(?: ?(?:/|-|&|y|e|et|and|en|dan) ?(\\d\\d)\\b)?[ ,(-]{0,2}(${NORTH_SOUTH}|[a-z](?![a-z°])|[ns](?=wgs|datum))?`,
+  '(z[o0]n[ae]s?|fusos?|husos?|fuseau|(?:utm|84)[ _]?z(?=\\d)|utm)(?:\\s*\\(?utm\\)?)?[\\s:=._(-]{0,6}(?:n[°o]\\.? ?)?' +
+    `(\\d\\d?)(?![\\d°'?#%]|[.,]\\d| \\d{3}\\b)(?: ?(?:/|-|&|y|e|et|and|en|dan) ?(\\d\\d)\\b)?(?:,(?= [a-z]{3}))?[ (-]{0,2}(${NORTH_SOUTH}|l[su]\\b|[a-z](?![a-z°])|[ns](?=wgs|datum))?`,
   'gi',
 );
 const GRID_CONTEXT_PATTERN = /utm|wgs|datum|mercator|fus|huso|nad ?\d/i;
@@ -98,7 +98,7 @@ function readEpsgZones(text: string): PrintedZone[] {
 /** Reads the UTM zones that a line names. `text` keeps its case and has no accents. */
 export function readZones(text: string): PrintedZone[] {
   return [
-    ...readNamedZones(text),
+    ...readNamedZones(text.replace(/\b(\d\d[C-X]) UTM\b/g, 'UTM $1')),
     ...readCentralMeridianZones(text),
     ...readEpsgZones(text),
   ];

@@ -2,7 +2,7 @@ import {distance} from 'fastest-levenshtein';
 import type {Cell, Line} from '../scan/line';
 import {AXIS_WORD_SPELLINGS, findAxisWord} from '../value/axisWords';
 import type {AxisWord} from '../value/axisWords';
-import {foldText} from '../value/normalizeText';
+import {foldText, joinAcronyms} from '../value/normalizeText';
 import {tokenizeCells} from '../value/tokenize';
 import type {Token} from '../value/tokenize';
 
@@ -11,6 +11,8 @@ export interface Mention extends AxisWord {
   cell: Cell;
   /** For a compass word: it stands beside a word for latitude or longitude. */
   isQualifier: boolean;
+  /** The tokens between the previous mention and this one. */
+  precedingTokens: Token[];
 }
 
 interface PlacedWord {
@@ -83,6 +85,26 @@ function findMisreadQualifier(
     : [];
 }
 
+/** True for the height `Z`, the `N` of zone `22N`, and a numbering column's `N` or `S/N`. */
+function isOtherLetter(tokens: readonly Token[], index: number): boolean {
+  const {text, gap, cellIndex} = tokens[index];
+  if (!/[nsz]/i.test(text)) {
+    return false;
+  }
+  const followsNumber = gap !== 'cell' && tokens[index - 1].type === 'number';
+  const opensLine =
+    cellIndex === 0 &&
+    tokens.slice(0, index).every(token => token.text.length === 1);
+  const hasLaterLatitude = () =>
+    tokens.some(
+      (token, other) =>
+        token.axisWord?.axis === 'lat' &&
+        token.gap !== 'none' &&
+        (token.cellIndex > 0 || other > index + 2 || tokens[1].text === '/'),
+    );
+  return /z/i.test(text) || followsNumber || (opensLine && hasLaterLatitude());
+}
+
 function readAxisWords(
   tokens: readonly Token[],
   index: number,
@@ -97,10 +119,7 @@ function readAxisWords(
     gap === 'space' &&
     tokens[index + 1]?.gap === 'space' &&
     tokens[index - 1].text.length > 1;
-  const isNumberSign =
-    text === 'N' && tokens[index - 1]?.text === '/' && index <= 2;
-  const isSerialSign = text === 'S' && index === 0 && tokens[1]?.text === '/';
-  if (isConjunction || isNumberSign || isSerialSign || /^z$/i.test(text)) {
+  if (isConjunction || (text.length === 1 && isOtherLetter(tokens, index))) {
     return [];
   }
   const word =
@@ -139,7 +158,9 @@ function qualifiesNeighbor(
 
 /** Lists the axis words on a line that holds no corner, left to right. */
 export function findMentions({cells}: Line): Mention[] {
-  const tokens = tokenizeCells(cells.map(cell => restoreLetters(cell.text)));
+  const tokens = tokenizeCells(
+    cells.map(cell => restoreLetters(joinAcronyms(cell.text))),
+  );
   const hasSurveyLetters = Object.keys(SURVEY_LETTERS).every(letter =>
     tokens.some(token => token.text === letter),
   );
@@ -150,8 +171,12 @@ export function findMentions({cells}: Line): Mention[] {
       cellIndex,
     })),
   );
-  return words.map(({word, cellIndex}, position) => ({
+  return words.map(({word, index, cellIndex}, position) => ({
     ...word,
+    precedingTokens: tokens.slice(
+      position === 0 ? index : words[position - 1].index + 1,
+      index,
+    ),
     cell: cells[cellIndex],
     isQualifier:
       qualifiesNeighbor(words, position, -1) ||

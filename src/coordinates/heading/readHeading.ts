@@ -1,20 +1,19 @@
+import {UNREADABLE_CELL_TEXT} from '../../reading/transcript';
 import type {Line} from '../scan/line';
 import {isBearingWord} from '../scan/vocabulary';
 import type {Direction, GeoAxis, Layout, Unit} from '../tableSchema';
 import {getOtherAxis} from '../value/axisWords';
-import {findMentions} from './findMentions';
 import type {Mention} from './findMentions';
+import {hasBothAxes, selectHeadingLines} from './selectHeadingLines';
+import type {HeadingLine} from './selectHeadingLines';
 
 export interface Heading {
   /** A table can print each corner in both units, each in its own order. */
   layouts: Record<Unit, Layout>;
   areAnglesBearings: boolean;
   isDoubtful: boolean;
-}
-
-interface HeadingLine {
-  line: Line;
-  mentions: Mention[];
+  /** True if it was read from a sentence, which yields to column headings. */
+  isFromProse?: boolean;
 }
 
 /** The kinds of word that give the column order, the most reliable first. */
@@ -22,44 +21,12 @@ const ORDER_SOURCES: Record<Unit, Mention['kind'][]> = {
   degrees: ['geographic', 'compass', 'grid', 'variable'],
   metres: ['grid', 'compass', 'variable', 'geographic'],
 };
-/** WKT, KML and GeoJSON put the longitude first. */
-const GIS_FORMAT_PATTERN =
-  /(?:POLYGON|LINESTRING) ?Z? ?\(|^POINT ?\(-?\d|<coordinates>|"coordinates"/;
-
-export function readGisHeading({cells}: Line): Heading | undefined {
-  return cells.some(cell => GIS_FORMAT_PATTERN.test(cell.text))
-    ? createHeading({firstAxis: 'lng'})
-    : undefined;
-}
 
 export function createHeading(layout: Layout): Heading {
   return {
     layouts: {degrees: layout, metres: layout},
     areAnglesBearings: false,
     isDoubtful: false,
-  };
-}
-
-function hasBothAxes(mentions: readonly Mention[]): boolean {
-  return mentions.some(({axis}) => axis !== mentions[0].axis);
-}
-
-/** In a title or a sentence, "North" and "Timur" are parts of place names. */
-function readHeadingLine(line: Line): HeadingLine {
-  const mentions = findMentions(line);
-  const wordCount = line.tokens.filter(
-    ({type, text}) => type === 'word' && text.length > 1,
-  ).length;
-  const isColumnHeading =
-    !line.isProse &&
-    (line.cells.length > 1 ||
-      wordCount <= mentions.length * (hasBothAxes(mentions) ? 2.5 : 1));
-  return {
-    line,
-    mentions: mentions.filter(
-      ({kind, isQualifier}) =>
-        isColumnHeading || isQualifier || kind !== 'compass',
-    ),
   };
 }
 
@@ -82,6 +49,17 @@ function findOrder(
   );
 }
 
+function findLineOrder(
+  {line, mentions}: HeadingLine,
+  unit: Unit,
+): Layout | undefined {
+  const order = line.isProse ? undefined : findOrder(mentions, unit);
+  const hasUnreadHeading = line.cells
+    .slice(1)
+    .some(cell => cell.text === UNREADABLE_CELL_TEXT);
+  return order && hasUnreadHeading ? {...order, isOrderAssumed: true} : order;
+}
+
 /** Orders headings that are on different lines by their horizontal position. */
 function findStackedOrder(
   lines: readonly HeadingLine[],
@@ -93,7 +71,11 @@ function findStackedOrder(
   const compareSpans = (
     {cell: {span: a}}: Mention,
     {cell: {span: b}}: Mention,
-  ) => (a && b ? Number(a.left >= b.right) - Number(b.left >= a.right) : 0);
+  ) =>
+    // Field numbers, which are one wide, do not line up when a heading cell wraps.
+    a && b && a.right - a.left > 1
+      ? Number(a.left >= b.right) - Number(b.left >= a.right)
+      : 0;
   return findOrder(mentions.sort(compareSpans), unit);
 }
 
@@ -111,6 +93,7 @@ function findOrderFromOneHeading({
   return {
     firstAxis:
       mention.cell === cells[2] ? getOtherAxis(mention.axis) : mention.axis,
+    isOrderAssumed: true,
   };
 }
 
@@ -144,17 +127,11 @@ export function readHeading(
   linesAbove: readonly Line[],
   hasGridColumns: boolean,
 ): Heading | undefined {
-  const lines = linesAbove
-    .map(readHeadingLine)
-    .filter(({mentions}) => mentions.length > 0);
+  const lines = selectHeadingLines(linesAbove);
   const nearestFirst = [...lines].reverse();
   const [degreesOrder, metresOrder] = (['degrees', 'metres'] as const).map(
     unit =>
-      nearestFirst
-        .map(({line, mentions}) =>
-          line.isProse ? undefined : findOrder(mentions, unit),
-        )
-        .find(Boolean) ??
+      nearestFirst.map(line => findLineOrder(line, unit)).find(Boolean) ??
       findStackedOrder(lines, unit) ??
       nearestFirst.map(findOrderFromOneHeading).find(Boolean) ??
       nearestFirst.map(({mentions}) => findOrder(mentions, unit)).find(Boolean),
@@ -169,7 +146,9 @@ export function readHeading(
     return undefined;
   }
   const directionMentions = listDirectionMentions(lines, hasGridColumns);
-  const unit = isGeographic ? 'degrees' : 'metres';
+  const isComplete = hasBothAxes(lines.flatMap(line => line.mentions));
+  const completeUnit = isGeographic ? 'degrees' : 'metres';
+  const unit = isComplete ? completeUnit : undefined;
   return {
     layouts: {
       degrees: {
@@ -181,6 +160,7 @@ export function readHeading(
       metres: {...metresOrder, unit},
     },
     areAnglesBearings,
+    isFromProse: lines.length > 0 && lines.every(({line}) => line.isProse),
     isDoubtful: directionMentions.some(({cell}) => cell.isDoubtful),
   };
 }

@@ -24,6 +24,9 @@ const SEPARATION_RATIOS = {
   continued: {firstSide: 1, bothSides: 1.5},
 };
 
+const MAX_CLOSING_SIDE_RATIO = 1.5;
+const SIDE_SAMPLE_COUNT = 12;
+
 /** True if closing each part by itself is shorter than joining the two into one ring. */
 function formsSeparateRing(
   ring: readonly RingCorner[],
@@ -42,6 +45,23 @@ function formsSeparateRing(
   );
 }
 
+/** True if `corners` end about one side's length from where they began. */
+function returnsToStart(corners: readonly RingCorner[]): boolean {
+  if (corners.length <= MIN_POLYGON_POINT_COUNT) {
+    return false;
+  }
+  const lastCorners = corners.slice(-SIDE_SAMPLE_COUNT);
+  const sides = lastCorners
+    .slice(1)
+    .map(({position}, index) =>
+      measureSpacing(lastCorners[index].position, position),
+    );
+  return (
+    measureSpacing(corners[0].position, corners[corners.length - 1].position) <=
+    MAX_CLOSING_SIDE_RATIO * Math.max(...sides)
+  );
+}
+
 function restartsNumbering(
   ring: readonly RingCorner[],
   entries: readonly Entry[],
@@ -55,10 +75,15 @@ function restartsNumbering(
   ) {
     return false;
   }
+  const [start, ringStart] = [label, ring[0].label].map(parseLabel);
+  // A list that runs 5, 6, 7, 1, 2, 3, 4 is one ring.
+  const isRotated =
+    start?.series === ringStart?.series &&
+    ringStart?.ordinal === entries.length + 1;
   const areRings =
     Math.min(ring.length, entries.length) >= MIN_POLYGON_POINT_COUNT;
   return (
-    label === ring[0].label || (areRings && parseLabel(label)?.ordinal === 1)
+    label === ring[0].label || (areRings && start?.ordinal === 1 && !isRotated)
   );
 }
 
@@ -90,14 +115,15 @@ function startsParcel(
     Boolean(first.columnIndex) &&
     ring[0].label !== '' &&
     entries.every(entry => entry.label === '');
+  const evidence = isNumberedOn || startsPage ? 'continued' : 'neutral';
   return (
     entries.length >= MIN_POLYGON_POINT_COUNT &&
     (isUnlabelledColumn ||
-      formsSeparateRing(
-        ring,
-        [first, lastEntry],
-        isNumberedOn || startsPage ? 'continued' : 'neutral',
-      ))
+      formsSeparateRing(ring, [first, lastEntry], evidence) ||
+      (evidence === 'neutral' &&
+        first.label === '' &&
+        returnsToStart(ring) &&
+        returnsToStart(entries)))
   );
 }
 

@@ -52,6 +52,7 @@ export function selectParcel(
     rows: rows.filter(row => (row.parcelIndex ?? parcelIndex) === parcelIndex),
     facts: {
       ...facts,
+      cornerCount: undefined,
       zones: getStatement(facts, parcel, 'zones'),
       datumNames: getStatement(facts, parcel, 'datumNames'),
       // Fewer areas than parcels: the figure is a total, or another parcel's.

@@ -16,6 +16,12 @@ export interface ScannedValue extends TokenRange {
   hasAmbiguousDash: boolean;
 }
 
+interface LineStyle {
+  /** Returns the letters that stand alone anywhere on the page. */
+  getPageLetters: () => ReadonlySet<string>;
+  endsWithSuffix: boolean;
+}
+
 const MAX_AFFIX_SCORE = 10;
 
 function keepOnAxis(
@@ -62,12 +68,26 @@ export function scoreAffixes(
   );
 }
 
+/** True for the E of corners D, E and F, and for a corner that is called North. */
+function isCornerName(
+  word: string,
+  {isCompass, outerIndex}: Affix,
+  {getPageLetters}: LineStyle,
+): boolean {
+  if (word.length > 1) {
+    return isCompass && outerIndex === 0;
+  }
+  return [-1, 1].some(offset =>
+    getPageLetters().has(String.fromCharCode(word.charCodeAt(0) + offset)),
+  );
+}
+
 /** Drops an outer word that the other value does not confirm: a label, or a remark. */
 function dropUnconfirmedAffixes(
   tokens: readonly Token[],
   first: ValueCandidate,
   second: ValueCandidate,
-  isOnlyLine: boolean,
+  style: LineStyle,
 ): [ValueCandidate, ValueCandidate] {
   if (first.suffix || second.prefix) {
     return [first, second];
@@ -75,9 +95,7 @@ function dropUnconfirmedAffixes(
   const {prefix} = first;
   const {suffix} = second;
   const isLabel =
-    prefix?.distance &&
-    (prefix.isCompass || tokens[prefix.outerIndex].text.length === 1) &&
-    !isOnlyLine;
+    prefix && isCornerName(tokens[prefix.outerIndex].text, prefix, style);
   // "Lat/Long:" names both axes.
   const isCaption =
     prefix &&
@@ -104,13 +122,13 @@ function dropUnconfirmedAffixes(
 export function attachPairAffixes(
   tokens: readonly Token[],
   candidates: [ValueCandidate, ValueCandidate],
-  {isOnlyLine, endsWithSuffix}: {isOnlyLine: boolean; endsWithSuffix: boolean},
+  style: LineStyle,
 ): [ScannedValue, ScannedValue] {
   const [first, second] = dropUnconfirmedAffixes(
     tokens,
     candidates[0],
     candidates[1],
-    isOnlyLine,
+    style,
   );
   const latFirstScore =
     scoreAffixes(first, 'lat') + scoreAffixes(second, 'lng');
@@ -118,7 +136,8 @@ export function attachPairAffixes(
     scoreAffixes(first, 'lng') + scoreAffixes(second, 'lat');
   let firstAxis: GeoAxis = latFirstScore > lngFirstScore ? 'lat' : 'lng';
   if (latFirstScore === lngFirstScore) {
-    firstAxis = (endsWithSuffix ? first.suffix : first.prefix)?.axis ?? 'lat';
+    firstAxis =
+      (style.endsWithSuffix ? first.suffix : first.prefix)?.axis ?? 'lat';
   }
   const firstValue = attachAffixes(first, firstAxis);
   const usesPrefixes =

@@ -97,11 +97,11 @@ function contradictsPair(
 export function findPairCandidates(
   line: Line,
   candidates: readonly ValueCandidate[],
-  isOnlyLine: boolean,
+  getPageLetters: () => ReadonlySet<string>,
 ): PairCandidate[] {
   const {tokens} = line;
   const style = {
-    isOnlyLine,
+    getPageLetters,
     endsWithSuffix: candidates.at(-1)?.suffix !== undefined,
   };
   const pairs: PairCandidate[] = [];

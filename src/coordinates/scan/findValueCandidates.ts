@@ -29,8 +29,12 @@ function classifyDash(
   tokens: readonly Token[],
   start: number,
 ): ValueCandidate['dash'] {
-  if (start === 0 || tokens[start - 1].text !== '-') {
+  if (start === 0 || !'-~_'.includes(tokens[start - 1].text)) {
     return undefined;
+  }
+  if (tokens[start - 1].text !== '-') {
+    // A faint minus is misread as one of these.
+    return 'detached';
   }
   const {gap} = tokens[start - 1];
   const before = start > 1 ? tokens[start - 2] : undefined;
@@ -63,12 +67,31 @@ function canStartValue(tokens: readonly Token[], start: number): boolean {
   return !isBearingWord(tokens[index]) && !isQuantityWord(tokens[index]);
 }
 
+/** True if minutes or seconds are left over after `end`, as in `48'5 9"` and `42'0S"`. */
+function leavesFragment(tokens: readonly Token[], end: number): boolean {
+  const mark = tokens[end + 1]?.gap === 'none' && readMark(tokens, end + 1);
+  const isCutShort =
+    tokens[end].type === 'number' ||
+    (tokens[end - 1].type === 'number' && tokens[end].gap === 'none');
+  return (
+    isCutShort &&
+    (mark === 'second' ||
+      (mark === 'minute' && !/^\d{3}/.test(tokens[end + 2]?.text ?? '')))
+  );
+}
+
 /** False if a misread character touches the number's end, or a unit rules it out. */
 function canEndValue(
   tokens: readonly Token[],
   {end, notation}: Numeral,
 ): boolean {
-  if (end === tokens.length || tokens[end].gap === 'cell') {
+  if (end === tokens.length) {
+    return true;
+  }
+  if (notation === 'marked' && leavesFragment(tokens, end)) {
+    return false;
+  }
+  if (tokens[end].gap === 'cell') {
     return true;
   }
   const next = tokens[end];

@@ -40,8 +40,14 @@ function continuesPhrase(previous: Line, {tokens, cells}: Line): boolean {
   const startsWithSuffix =
     tokens[0].axisWord?.direction !== undefined &&
     (tokens[0].text.length > 1 || /^[,;]/.test(tokens[1]?.text ?? ''));
+  const closesBracket =
+    tokens.find(({text}) => text === '(' || text === ')')?.text === ')' &&
+    previous.tokens.filter(({text}) => text === '(' || text === ')').pop()
+      ?.text === '(';
   const endsOpen =
-    /^[a-z]{2}/.test(last.text) && (isConjunction(last) || isCornerWord(last));
+    closesBracket ||
+    (/^[a-z]{2}/.test(last.text) &&
+      (isConjunction(last) || isCornerWord(last)));
   return (
     endsOpen ||
     (startsWithSuffix &&
@@ -68,7 +74,7 @@ function continuesParagraph(paragraph: readonly Line[], line: Line): boolean {
   }
   if (
     !paragraph[0].isProse ||
-    endsSentence(previous) ||
+    (endsSentence(previous) && !/^[a-z]{2}/.test(line.tokens[0].text)) ||
     resemblesHeading(line.tokens)
   ) {
     return false;

@@ -111,7 +111,15 @@ export function readPrefix(
   tokens: readonly Token[],
   start: number,
 ): Affix | undefined {
-  return readAffix(tokens, start - 1, -1);
+  // The letter of the label `1S` belongs to the number that it touches.
+  const endsLabel =
+    start > 1 &&
+    tokens[start].gap !== 'none' &&
+    tokens[start - 1].gap === 'none' &&
+    tokens[start - 2].type === 'number';
+  return endsLabel && tokens[start - 1].text.length === 1
+    ? undefined
+    : readAffix(tokens, start - 1, -1);
 }
 
 export function readSuffix(

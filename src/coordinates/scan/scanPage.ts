@@ -1,7 +1,9 @@
 import type {Transcript} from '../../reading/transcript';
-import {groupBy} from '../collections';
-import {readGisHeading, readHeading} from '../heading/readHeading';
+import {createLazy, groupBy} from '../collections';
+import {readHeading} from '../heading/readHeading';
 import type {Heading} from '../heading/readHeading';
+import {readCaption, readGisHeading} from '../heading/readInlineHeading';
+import {MIN_GRID_VALUE_M} from '../value/numeral';
 import {findPairCandidates} from './findPairCandidates';
 import type {PairCandidate} from './findPairCandidates';
 import {findValueCandidates} from './findValueCandidates';
@@ -22,27 +24,54 @@ export interface ScannedLine {
   isUnderHeading: boolean;
 }
 
+interface ScanState {
+  tableHeading: Heading | undefined;
+  /** The last lines since the previous row. */
+  linesAbove: Line[];
+}
+
 const MAX_HEADING_LINE_COUNT = 12;
 const MAX_HEADING_TOKEN_COUNT = 400;
 const MIN_ROW_DIGIT_COUNT = 3;
 
-/** True for the line `1 2 3 4` that numbers the columns of an official form. */
+/** True for the line `1 2 3 4` or `(2) (3)` that numbers the columns of a form. */
 function isColumnNumbering({tokens}: Line): boolean {
+  const isBracketed = tokens[0]?.text === '(' && tokens[2]?.text === ')';
+  if (!isBracketed && tokens[0]?.text !== '1') {
+    return false;
+  }
   const parts = tokens.filter(token => token.type !== 'symbol');
   return (
-    parts.length >= 3 &&
-    parts.every(({text}, index) => text === String(index + 1))
+    parts.length >= (isBracketed ? 2 : 3) &&
+    parts.every(
+      ({text}, index) => text === String(Number(parts[0].text) + index),
+    )
+  );
+}
+
+function hasGridColumns(candidates: readonly PairCandidate[]): boolean {
+  return candidates.some(
+    ({unit, values}) =>
+      unit === 'metres' &&
+      values.every(({numeral}) => numeral.magnitude >= MIN_GRID_VALUE_M),
   );
 }
 
 function findCandidatesByLine(
   lines: readonly Line[],
 ): Map<Line, PairCandidate[]> {
-  const isOnlyLine = lines.filter(line => !isBlankLine(line)).length === 1;
+  const getPageLetters = createLazy(
+    () =>
+      new Set(
+        lines.flatMap(({tokens}) =>
+          tokens
+            .filter(({type, text}) => type === 'word' && text.length === 1)
+            .map(({text}) => text),
+        ),
+      ),
+  );
   const candidates = lines.flatMap(line =>
-    isColumnNumbering(line)
-      ? []
-      : findPairCandidates(line, findValueCandidates(line.tokens), isOnlyLine),
+    findPairCandidates(line, findValueCandidates(line.tokens), getPageLetters),
   );
   return groupBy(scoreConsensus(candidates), pair => pair.line);
 }
@@ -59,6 +88,44 @@ export function isMostlyDigits({tokens}: Line): boolean {
   );
 }
 
+function findNewHeading(
+  line: Line,
+  candidates: readonly PairCandidate[],
+  {linesAbove, tableHeading}: ScanState,
+): Heading | undefined {
+  const mayStartTable =
+    linesAbove.length > 0 && (candidates.length > 0 || isMostlyDigits(line));
+  const heading =
+    readGisHeading(line) ??
+    (mayStartTable
+      ? readHeading(linesAbove, hasGridColumns(candidates))
+      : undefined);
+  return heading?.isFromProse && tableHeading?.layouts.degrees.firstAxis
+    ? undefined
+    : heading;
+}
+
+function scanLine(
+  line: Line,
+  candidatesByLine: Map<Line, PairCandidate[]>,
+  state: ScanState,
+) {
+  const candidates = candidatesByLine.get(line) ?? [];
+  const newHeading = findNewHeading(line, candidates, state);
+  const heading = newHeading ?? state.tableHeading;
+  const isUnderHeading =
+    heading?.layouts.degrees.firstAxis !== undefined &&
+    (newHeading !== undefined || state.linesAbove.length === 0);
+  const pairs = selectPairs(candidates, {
+    isUnderHeading,
+    areAnglesBearings: heading?.areAnglesBearings ?? false,
+    isOnlyLine: candidatesByLine.size === 1,
+  });
+  const caption =
+    pairs.length > 0 ? readCaption(pairs[0], hasGridColumns(pairs)) : undefined;
+  return {pairs, heading: caption ?? heading, isUnderHeading};
+}
+
 /** Finds the positions on each non-blank line, and the heading that governs them. */
 export function scanPage(
   transcript: Transcript,
@@ -66,35 +133,20 @@ export function scanPage(
 ): ScannedLine[] {
   const lines = joinWrappedLines(
     transposeTables(transcript.lines.map(readLine)),
-  );
+  ).filter(line => !isColumnNumbering(line));
   const candidatesByLine = findCandidatesByLine(lines);
   const scannedLines: ScannedLine[] = [];
-  let tableHeading = earlierHeading;
-  let linesAbove: Line[] = [];
+  let state: ScanState = {tableHeading: earlierHeading, linesAbove: []};
 
   lines.forEach((line, lineIndex) => {
-    if (isBlankLine(line) || isColumnNumbering(line)) {
+    if (isBlankLine(line)) {
       return;
     }
-    const candidates = candidatesByLine.get(line) ?? [];
-    const mayBeRow = candidates.length > 0 || isMostlyDigits(line);
-    const hasGridColumns = candidates.some(
-      ({unit, score}) => unit === 'metres' && score > 6,
+    const {pairs, heading, isUnderHeading} = scanLine(
+      line,
+      candidatesByLine,
+      state,
     );
-    const newHeading =
-      readGisHeading(line) ??
-      (mayBeRow && linesAbove.length > 0
-        ? readHeading(linesAbove, hasGridColumns)
-        : undefined);
-    const heading = newHeading ?? tableHeading;
-    const isUnderHeading =
-      heading?.layouts.degrees.firstAxis !== undefined &&
-      (newHeading !== undefined || linesAbove.length === 0);
-    const pairs = selectPairs(candidates, {
-      isUnderHeading,
-      areAnglesBearings: heading?.areAnglesBearings ?? false,
-      isOnlyLine: candidatesByLine.size === 1,
-    });
     const followsBlankLine = lineIndex > 0 && isBlankLine(lines[lineIndex - 1]);
     scannedLines.push({
       line,
@@ -108,10 +160,12 @@ export function scanPage(
       pairs.length > 0 ||
       (isUnderHeading && (isMostlyDigits(line) || readGisHeading(line)))
     ) {
-      tableHeading = heading;
-      linesAbove = [];
+      state = {tableHeading: heading, linesAbove: []};
     } else if (line.tokens.length <= MAX_HEADING_TOKEN_COUNT) {
-      linesAbove = [...linesAbove.slice(1 - MAX_HEADING_LINE_COUNT), line];
+      state.linesAbove = [
+        ...state.linesAbove.slice(1 - MAX_HEADING_LINE_COUNT),
+        line,
+      ];
     }
   });
   return scannedLines;

@@ -1,11 +1,11 @@
 import {isUtmRange} from '../grid/zones';
 import type {Numeral} from '../value/numeral';
+import {MIN_GRID_VALUE_M} from '../value/numeral';
 import type {Token} from '../value/tokenize';
 
 /** The score of two numbers that cannot be one position. */
 export const NOT_A_PAIR = -Infinity;
 
-const MIN_GRID_VALUE_M = 10_000;
 const SHORT_DECIMAL_PATTERN = /^(?:\d\d?|1[0-7]\d)[.,]\d{3}$/;
 
 /** How strongly the notation alone suggests a coordinate, from 0 to 5. */

@@ -43,34 +43,12 @@ export function getLeadText({source, lead}: Entry): string {
   return joinTokens(source.line.tokens, lead.start, lead.end);
 }
 
-/** Reads the order from a caption such as `Long/Lat:` that ends at `lead.end`. */
-function readCaptionOrder(
-  {line: {tokens}}: ScannedLine,
-  lead: TokenRange,
-): Layout | undefined {
-  const words = tokens
-    .slice(Math.max(lead.start, lead.end - 8), lead.end)
-    .flatMap(({axisWord}) =>
-      axisWord && axisWord.kind !== 'compass' ? axisWord : [],
-    );
-  return words.length >= 2 && words[0].axis !== words[words.length - 1].axis
-    ? {firstAxis: words[0].axis}
-    : undefined;
-}
-
 /** Words beside the values, such as "latitude", override the heading's order. */
-function readLayout(
-  [first, second]: PlacedValue[],
-  lead: TokenRange,
-  unit: Unit,
-): Layout {
+function readLayout([first, second]: PlacedValue[], unit: Unit): Layout {
   const headingLayout = first.source.heading?.layouts[unit] ?? {};
   const firstAxis =
     first.value.axis ?? (second.value.axis && getOtherAxis(second.value.axis));
-  if (!firstAxis) {
-    return {...headingLayout, ...readCaptionOrder(first.source, lead)};
-  }
-  if (first.value.direction || second.value.direction) {
+  if (!firstAxis || first.value.direction || second.value.direction) {
     return headingLayout;
   }
   const isVariable =
@@ -120,7 +98,7 @@ export function createEntry(
       getSignedMagnitude(second.value),
     ],
     unit,
-    layout: readLayout(parts, lead, unit),
+    layout: readLayout(parts, unit),
     isDoubtful: parts.some(({source, value}) =>
       getRangeCells(source.line, value).some(cell => cell.isDoubtful),
     ),

@@ -2,6 +2,7 @@ import type {ScannedLine} from '../scan/scanPage';
 import {chooseLabels} from './chooseLabels';
 import type {Entry} from './entry';
 import {findLoneValues} from './findLoneValues';
+import {findMisreadAngles} from './findMisreadAngles';
 import {findUnreadRows, readUnreadLine} from './findUnreadRows';
 import {flagIrregularRows} from './flagIrregularRows';
 import {orderColumns} from './orderColumns';
@@ -20,13 +21,17 @@ function findEntries(lines: readonly ScannedLine[]): Entry[] {
   );
   const loneValueLines = new Set(loneValues.map(({source}) => source));
   const unreadLines = remainingLines.filter(
-    source => source.pairs.length === 0 && !loneValueLines.has(source),
+    source => source.line.isProse || !loneValueLines.has(source),
   );
   return wholeEntries
     .concat(
       [...unreadRows.values()].flat(),
       pairLoneValues(loneValues, wholeEntries),
-      unreadLines.flatMap(readUnreadLine),
+      unreadLines.flatMap(
+        source =>
+          (source.pairs.length === 0 && readUnreadLine(source)) ||
+          findMisreadAngles(source, sampleNumerals),
+      ),
     )
     .sort((a, b) => a.source.index - b.source.index || a.lead.end - b.lead.end);
 }

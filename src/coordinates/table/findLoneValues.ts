@@ -10,6 +10,7 @@ import type {Affix} from '../scan/readAffix';
 import type {ScannedLine} from '../scan/scanPage';
 import {scoreAngle} from '../scan/scorePair';
 import type {Numeral} from '../value/numeral';
+import {MIN_EASTING_M} from '../value/numeral';
 import type {PlacedValue} from './entry';
 
 /** A coordinate whose partner is not next to it. */
@@ -17,7 +18,6 @@ export interface LoneValue extends PlacedValue {
   lead: TokenRange;
 }
 
-const MIN_EASTING_M = 100_000;
 const MIN_DIGIT_COUNT = 2;
 const MIN_ANGLE_SCORES = {named: 1, unnamed: 2.5};
 const MAX_SAMPLE_OFFSET_M = 15_000;
@@ -64,7 +64,8 @@ function isCoordinate(
   );
 }
 
-function listGaps({line, pairs}: ScannedLine): TokenRange[] {
+/** Lists the ranges outside the line's pairs that have digits. */
+export function listGaps({line, pairs}: ScannedLine): TokenRange[] {
   return [...pairs, {start: line.tokens.length}]
     .map(({start}, index) => ({
       start: index === 0 ? 0 : pairs[index - 1].end,

@@ -12,6 +12,8 @@ import {readLeadingLabel, splitUnreadRow} from './splitUnreadRow';
 
 /** The share of a neighbouring position's digits that makes text a likely row. */
 const MIN_DIGIT_SHARE = 0.35;
+const DATE_PATTERN =
+  /^(?:\d\d?[./-]\d\d?[./-](?:19|20)\d\d\b|(?:19|20)\d\d[/-]\d)/;
 
 function hasRowContent(
   tokens: readonly Token[],
@@ -52,7 +54,8 @@ function resemblesRow(
   );
   const hasContent = hasRowContent(tokens, model);
   if (isNextLabel(upperLabel, lowerLabel)) {
-    const hasCells = cells.length > 1 && !lower.followsBlankLine;
+    const hasCells =
+      (cells.length > 1 || tokens.length === 1) && !lower.followsBlankLine;
     return isProse
       ? hasContent && tokens.some(token => token.text === '°')
       : hasContent || hasCells;
@@ -64,6 +67,7 @@ function resemblesRow(
     !isProse &&
     hasContent &&
     isAdjacent &&
+    (hasSameCells || !DATE_PATTERN.test(cells[0].text)) &&
     (!hasText(tokens) || (hasSameCells && hasText(model.line.tokens)))
   );
 }
@@ -146,12 +150,12 @@ export function findUnreadRows(
 }
 
 /** Flags a line of digits under a heading, where no row at all may have parsed. */
-export function readUnreadLine(source: ScannedLine): Entry[] {
+export function readUnreadLine(source: ScannedLine): Entry | undefined {
   const {line, isUnderHeading} = source;
   return isUnderHeading &&
     line.cells.length > 1 &&
     isMostlyDigits(line) &&
     !hasText(line.tokens)
-    ? [splitUnreadRow(source, {start: 0, end: line.tokens.length}, undefined)]
-    : [];
+    ? splitUnreadRow(source, {start: 0, end: line.tokens.length}, undefined)
+    : undefined;
 }

@@ -19,6 +19,23 @@ function countOtherNumbers({source: {line, pairs}}: Entry): number {
   ).length;
 }
 
+/** True if a finer number than the row's own stands beside it, as when a height is between. */
+function skipsFinerNumber({source: {line, pairs}, numerals}: Entry): boolean {
+  const [first, second] = numerals;
+  const isUneven =
+    first.notation === 'decimal' &&
+    Math.abs(first.decimalCount - second.decimalCount) >= 2;
+  return (
+    isUneven &&
+    pairs.length === 1 &&
+    line.tokens.some(
+      ({text}, index) =>
+        (index < pairs[0].start || index >= pairs[0].end) &&
+        /^\d{1,3}[.,]\d{4,}$/.test(text),
+    )
+  );
+}
+
 function isTableRow({source: {line, pairs}, numerals}: Entry): boolean {
   return (
     !line.isProse &&
@@ -42,18 +59,18 @@ export function flagIrregularRows(entries: Entry[]): Entry[] {
   const irregularRows = rows.filter(
     (_, index) => patterns[index] !== usualPattern,
   );
-  if (irregularRows.length === 0) {
-    return entries;
-  }
+
   const isUniform =
     irregularRows.length <= rows.length * (1 - MIN_UNIFORM_SHARE);
   const usualOtherCount = findMode(rows.map(countOtherNumbers)) ?? 0;
   const doubtfulRows = new Set(
-    irregularRows.filter(
-      row =>
-        (isUniform && row.source.line.cells[0].region) ||
-        countOtherNumbers(row) !== usualOtherCount,
-    ),
+    irregularRows
+      .filter(
+        row =>
+          (isUniform && row.source.line.cells[0].region) ||
+          countOtherNumbers(row) !== usualOtherCount,
+      )
+      .concat(rows.filter(skipsFinerNumber)),
   );
   return entries.map(entry =>
     doubtfulRows.has(entry) ? {...entry, isDoubtful: true} : entry,

@@ -6,8 +6,8 @@ export interface SequenceLabel {
   formatOrdinal: (ordinal: number) => string;
 }
 
-const NUMBERED_PATTERN = /^(.{0,40}?)(\d{1,6})$/;
-const LETTERED_PATTERN = /^(.{0,40}[ .-])?([A-Za-z])$/;
+const NUMBERED_PATTERN = /^(.{0,40}?)(\d{1,6})([A-Za-z']?)$/;
+const LETTERED_PATTERN = /^(.{0,40}[ .-])?([A-Za-z])('?)$/;
 const ROMAN_UNITS = [
   '',
   'I',
@@ -32,27 +32,29 @@ function getSeriesKey(prefix: string): string {
 export function parseLabel(label: string): SequenceLabel | null {
   const numbered = NUMBERED_PATTERN.exec(label);
   if (numbered) {
-    const [, prefix, digits] = numbered;
+    const [, prefix, digits, suffix] = numbered;
     const width = digits.startsWith('0') ? digits.length : 1;
     return {
-      series: `${getSeriesKey(prefix)}#`,
+      series: `${getSeriesKey(prefix)}#${suffix}`,
       ordinal: Number(digits),
-      formatOrdinal: ordinal => prefix + String(ordinal).padStart(width, '0'),
+      formatOrdinal: ordinal =>
+        prefix + String(ordinal).padStart(width, '0') + suffix,
     };
   }
   const lettered = LETTERED_PATTERN.exec(label);
   if (!lettered) {
     return null;
   }
-  const [, prefix = '', letter] = lettered;
+  const [, prefix = '', letter, prime] = lettered;
   const baseCode =
     (letter === letter.toUpperCase() ? 'A' : 'a').charCodeAt(0) - 1;
   return {
-    series: `${getSeriesKey(prefix)}@`,
+    series: `${getSeriesKey(prefix)}@${prime}`,
     ordinal: letter.charCodeAt(0) - baseCode,
     formatOrdinal: ordinal =>
       prefix +
-      (ordinal <= 26 ? String.fromCharCode(baseCode + ordinal) : ordinal),
+      (ordinal <= 26 ? String.fromCharCode(baseCode + ordinal) : ordinal) +
+      prime,
   };
 }
 

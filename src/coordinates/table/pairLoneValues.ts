@@ -1,6 +1,7 @@
 import {splitWhere} from '../collections';
 import {formatScannedValue, getSignedMagnitude} from '../scan/attachAffixes';
 import {isCornerWord} from '../scan/vocabulary';
+import type {Numeral} from '../value/numeral';
 import {createEntry, createUnreadEntry} from './entry';
 import type {Entry} from './entry';
 import type {LoneValue} from './findLoneValues';
@@ -8,6 +9,7 @@ import {readNameAfter} from './readLabels';
 
 const MIN_COLUMN_LENGTH = 3;
 const MAX_COLUMN_STEP = {degrees: 0.5, metres: 50_000};
+const MAX_CLAIM_EXTENT = {degrees: 1.5, metres: 150_000};
 const MAX_GAP_TOKEN_COUNT = 25;
 const MAX_GAP_LINE_COUNT = 2;
 
@@ -86,6 +88,24 @@ function pairColumns(loneValues: readonly LoneValue[]): Entry[] | undefined {
     : undefined;
 }
 
+/** False for a value that is far from `samples`: a file number, a central meridian. */
+function mayBeHalfOfCorner(
+  loneValue: LoneValue,
+  samples: readonly Numeral[],
+): boolean {
+  const {numeral, axis} = loneValue.value;
+  if (samples.length === 0) {
+    return axis !== undefined;
+  }
+  return samples.some(
+    ({magnitude}) =>
+      !(
+        Math.abs(magnitude - numeral.magnitude) >
+        MAX_CLAIM_EXTENT[getUnit(loneValue)]
+      ),
+  );
+}
+
 function createHalfEntry(loneValue: LoneValue): Entry {
   const {source, value, lead} = loneValue;
   return createUnreadEntry(
@@ -112,18 +132,18 @@ export function pairLoneValues(
     return columnEntries;
   }
   const {entries, unpaired} = pairInTurn(loneValues);
+  const numerals = [...wholeEntries, ...entries].flatMap(
+    entry => entry.numerals,
+  );
   const knownMagnitudes = new Set(
-    [...wholeEntries, ...entries].flatMap(entry =>
-      entry.numerals.map(numeral => numeral.magnitude),
-    ),
+    numerals.map(({magnitude}) => magnitude).filter(Number.isFinite),
   );
-  const halves = unpaired.filter(
-    ({value: {numeral, axis}}) =>
-      (Number.isNaN(numeral.magnitude) ||
-        !knownMagnitudes.has(numeral.magnitude) ||
-        !axis) &&
-      // A bare number on a line of its own is most often a file number.
-      (axis || numeral.notation === 'marked' || entries.length > 0),
-  );
+  const halves = unpaired
+    .filter(
+      loneValue =>
+        !knownMagnitudes.has(loneValue.value.numeral.magnitude) ||
+        !loneValue.value.axis,
+    )
+    .filter(loneValue => mayBeHalfOfCorner(loneValue, numerals.slice(0, 2)));
   return [...entries, ...halves.map(createHalfEntry)];
 }

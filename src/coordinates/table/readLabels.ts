@@ -89,7 +89,7 @@ function listBareNames(line: Line, {start, end}: TokenRange): string[] {
         !line.isProse ||
         isAdjacent ||
         (startsPrintedLine(line, index) &&
-          /^[.):-]/.test(tokens[index + 1].text))
+          /^(?:[.):-]|[A-Z][a-z])/.test(tokens[index + 1].text))
       ) {
         names.push(name.text);
       }
@@ -99,13 +99,29 @@ function listBareNames(line: Line, {start, end}: TokenRange): string[] {
   return names;
 }
 
+/** Skips the "(point 3)" that labels the previous position. */
+function skipTrailingLabel(
+  tokens: readonly Token[],
+  {start, end}: TokenRange,
+): number {
+  const name =
+    start > 0 &&
+    tokens[start].text === '(' &&
+    isCornerWord(tokens[start + 1]) &&
+    readNameAfter(tokens, start + 1, end);
+  return name && name.end + 1 < end ? name.end : start;
+}
+
 /** Lists what may be the corner's label in the text before it, the likeliest first. */
 export function listLabelOptions(line: Line, lead: TokenRange): string[] {
   if (lead.start >= lead.end) {
     return [];
   }
   const range = {
-    start: Math.max(lead.start, lead.end - MAX_LEAD_TOKEN_COUNT),
+    start: Math.max(
+      skipTrailingLabel(line.tokens, lead),
+      lead.end - MAX_LEAD_TOKEN_COUNT,
+    ),
     end: lead.end,
   };
   const names = [

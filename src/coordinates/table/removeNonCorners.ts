@@ -20,10 +20,25 @@ const REFERENCE_POINT_PATTERN = new RegExp(
 );
 const REFERENCE_LABEL_PATTERN = /^P\.?A$/;
 const MAX_CONTEXT_LENGTH = 160;
+const MAX_NAME_TOKEN_COUNT = 5;
 const MIN_CORNER_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 4;
 
 type Verdict = 'corner' | 'uncertain' | 'other';
+
+interface EntryContext {
+  /** The page has a numbered or lettered series of corners. */
+  hasSeries: boolean;
+  isInSeries: boolean;
+  /** The entry comes before the corner that is numbered 1 or A. */
+  isBeforeFirstCorner: boolean;
+  /** The entry is the first or the last on the page. */
+  isAtEnd: boolean;
+  /** The page has a table of corners, and the entry is printed outside it. */
+  isApart: boolean;
+  /** The lines above an entry that is apart. */
+  title: string;
+}
 
 function isCalledReference(entry: Entry, title: string): boolean {
   const {line, pairs} = entry.source;
@@ -39,6 +54,12 @@ function isCalledReference(entry: Entry, title: string): boolean {
   );
 }
 
+function isList(block: readonly Entry[]): boolean {
+  return (
+    block.filter(entry => entry.numerals.length > 0).length >= MIN_CORNER_COUNT
+  );
+}
+
 function areApart({source: previous}: Entry, {source: next}: Entry): boolean {
   const countWords = ({line}: ScannedLine) =>
     line.tokens.filter(token => token.type === 'word').length;
@@ -49,34 +70,33 @@ function areApart({source: previous}: Entry, {source: next}: Entry): boolean {
   return changesForm || next.index - previous.index > 1;
 }
 
-function judgeEntry(
-  entry: Entry,
-  context: {
-    isInSeries: boolean;
-    hasSeries: boolean;
-    isApart: boolean;
-    precedesTable: boolean;
-    title: string;
-  },
-): Verdict {
-  const {isInSeries, hasSeries, isApart, precedesTable, title} = context;
+function judgeEntry(entry: Entry, context: EntryContext): Verdict {
+  const {isInSeries, hasSeries, isApart, isBeforeFirstCorner, isAtEnd, title} =
+    context;
   const {isProse} = entry.source.line;
-  if (isInSeries && !isApart) {
+  if (isInSeries && !(isApart && title)) {
     return 'corner';
   }
   if (isCalledReference(entry, title)) {
-    return hasSeries || isApart || !isProse ? 'other' : 'uncertain';
+    // A long description may only say that the corner lies near such a point.
+    const isNamedSo =
+      !isProse && entry.lead.end - entry.lead.start <= MAX_NAME_TOKEN_COUNT;
+    return isBeforeFirstCorner ||
+      ((isAtEnd || isApart) && isNamedSo) ||
+      (isAtEnd && isApart)
+      ? 'other'
+      : 'uncertain';
   }
-  if (isApart && !isInSeries) {
-    // A sentence above a numbered table gives the claim's general location.
-    return isProse && hasSeries && precedesTable ? 'other' : 'uncertain';
+  if (isInSeries) {
+    return 'corner';
+  }
+  if (isBeforeFirstCorner) {
+    // A sentence above a numbered list gives the claim's general location.
+    return isProse && isApart ? 'other' : 'uncertain';
   }
   const hasOtherName =
-    hasSeries &&
-    !isInSeries &&
-    /[A-Za-z]\.?[A-Za-z]/.test(entry.label) &&
-    !isProse;
-  return hasOtherName ? 'uncertain' : 'corner';
+    hasSeries && !isProse && /[A-Za-z]\.?[A-Za-z]/.test(entry.label);
+  return isApart || hasOtherName ? 'uncertain' : 'corner';
 }
 
 /** Drops tie points and centre points, and flags other positions outside the list. */
@@ -91,9 +111,8 @@ export function removeNonCorners(
         : entry,
     );
   }
-  const series = parseLabels(entries.map(entry => entry.label)).map(
-    label => label?.series,
-  );
+  const labels = parseLabels(entries.map(entry => entry.label));
+  const series = labels.map(label => label?.series);
   const mainSeries = findMode(series);
   const hasSeries =
     mainSeries !== undefined &&
@@ -107,18 +126,16 @@ export function removeNonCorners(
         ),
     ),
   );
-  const blocks = splitWhere(entries, areApart);
-  const tableIndex = blocks.findIndex(
-    block =>
-      block.filter(entry => entry.numerals.length > 0).length >=
-      MIN_CORNER_COUNT,
+  const seriesStart = hasSeries ? series.indexOf(mainSeries) : 0;
+  const leadingEntries = new Set(
+    labels[seriesStart]?.ordinal === 1 ? entries.slice(0, seriesStart) : [],
   );
+  const blocks = splitWhere(entries, areApart);
+  const lists = blocks.filter(isList);
+  const hasTable = lists.some(list => !list[0].source.line.isProse);
 
   return blocks.flatMap((block, blockIndex) => {
-    const isApart =
-      tableIndex >= 0 &&
-      block.filter(entry => entry.numerals.length > 0).length <
-        MIN_CORNER_COUNT;
+    const isApart = hasTable && !isList(block);
     const titleStart =
       blockIndex === 0
         ? 0
@@ -133,7 +150,8 @@ export function removeNonCorners(
         isInSeries: hasSeries && seriesEntries.has(entry),
         hasSeries,
         isApart,
-        precedesTable: blockIndex < tableIndex,
+        isBeforeFirstCorner: leadingEntries.has(entry),
+        isAtEnd: entry === entries[0] || entry === entries[entries.length - 1],
         title,
       });
       if (verdict === 'other') {

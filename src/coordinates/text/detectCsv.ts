@@ -1,14 +1,17 @@
 import {tokenizeCells} from '../value/tokenize';
 import {splitFields} from './splitFields';
 
-const MAX_HEADING_LENGTH = 40;
+const MAX_HEADING_WORD_COUNT = 4;
+const MAX_LINE_LENGTH = 2000;
 const SAMPLE_LINE_COUNT = 200;
 
 function isHeading(fields: readonly string[]): boolean {
   if (
     fields.some(
       field =>
-        field.length > MAX_HEADING_LENGTH || /^\W*[NSEW]?\W*\d/.test(field),
+        field.trim().split(' ').length > MAX_HEADING_WORD_COUNT ||
+        /\d[°º]/.test(field) ||
+        /^\W*[NSEW]?\W*\d/.test(field),
     )
   ) {
     return false;
@@ -39,7 +42,7 @@ export function detectCsvFieldCount(
     return undefined;
   }
   const records = lines
-    .filter(line => line.includes(','))
+    .filter(line => line.length <= MAX_LINE_LENGTH && line.includes(','))
     .slice(0, SAMPLE_LINE_COUNT)
     .map(line => splitFields(line, ','));
   return records.find((fields, index) => {

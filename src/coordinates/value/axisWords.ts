@@ -83,26 +83,44 @@ const FALSE_MATCHES = new Set(
   ),
 );
 
-/** Looks `word` up, tolerating a misread letter in a long word. */
-export function findAxisWord(word: string): AxisWord | undefined {
-  const foldedWord = foldText(word);
-  const exactMatch = AXIS_WORDS.get(foldedWord);
-  if (exactMatch) {
-    return exactMatch;
-  }
-  if (foldedWord.includes('.')) {
-    return AXIS_WORDS.get(foldedWord.replace(/[. ]/g, ''));
-  }
-  if (foldedWord.length < MIN_FUZZY_LENGTH || FALSE_MATCHES.has(foldedWord)) {
-    return undefined;
-  }
+/** The extra letter of `LatitudeS` is a hemisphere, and not a plural or a misreading. */
+const JOINED_LETTER_PATTERN =
+  /^[NSEW]L[aoAO]|tude?[NSEWO]$|TUDE[NEWO]$|TUD[NSWO]$/;
+
+function findMisreadWord(foldedWord: string): AxisWord | undefined {
   const maxEditCount = foldedWord.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1;
   const match = FUZZY_SPELLINGS.find(
     spelling =>
       Math.abs(spelling.length - foldedWord.length) <= maxEditCount &&
       distance(spelling, foldedWord) <= maxEditCount,
   );
-  return match === undefined ? undefined : AXIS_WORDS.get(match);
+  if (match === undefined || FALSE_MATCHES.has(foldedWord)) {
+    return undefined;
+  }
+  // Oosterlengte and westerlengte are only two edits apart.
+  const editCounts = FUZZY_SPELLINGS.map(spelling =>
+    distance(spelling, foldedWord),
+  );
+  const [nearest, ...tied] = FUZZY_SPELLINGS.filter(
+    (_, index) => editCounts[index] === Math.min(...editCounts),
+  ).flatMap(spelling => AXIS_WORDS.get(spelling) ?? []);
+  return tied.every(word => word === nearest)
+    ? nearest
+    : {...nearest, direction: undefined};
+}
+
+/** Looks `word` up, tolerating a misread letter in a long word. */
+export function findAxisWord(word: string): AxisWord | undefined {
+  const foldedWord = foldText(word);
+  if (word.length < MIN_FUZZY_LENGTH) {
+    return (
+      AXIS_WORDS.get(foldedWord) ??
+      AXIS_WORDS.get(foldedWord.replace(/[. ]/g, ''))
+    );
+  }
+  return JOINED_LETTER_PATTERN.test(word)
+    ? undefined
+    : (AXIS_WORDS.get(foldedWord) ?? findMisreadWord(foldedWord));
 }
 
 export function getDirectionAxis(direction: Direction): GeoAxis {

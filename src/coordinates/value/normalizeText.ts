@@ -40,3 +40,11 @@ export function removeAccents(text: string): string {
 export function foldText(text: string): string {
   return removeAccents(text.toLowerCase());
 }
+
+/** Rewrites `W.G.S.` as `WGS`, so that its letters are not taken for hemispheres. */
+export function joinAcronyms(text: string): string {
+  return text.replace(
+    /\b(?:W\.G\.S|U\.T\.M|P\.S\.A\.D|S\.A\.D|N\.A\.D|P\.R\.S|G\.P\.S)\b\.?/g,
+    acronym => acronym.replace(/\./g, ''),
+  );
+}

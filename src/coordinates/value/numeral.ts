@@ -26,6 +26,11 @@ export interface Numeral {
   decimalCount: number;
 }
 
+export const METRES_PER_DEGREE = 111_200;
+/** Anything smaller is more likely a height or a distance. */
+export const MIN_GRID_VALUE_M = 10_000;
+export const MIN_EASTING_M = 100_000;
+
 const INTEGER_PATTERN = /^\d+$/;
 
 export function isInteger(text: string): boolean {

@@ -1,5 +1,6 @@
 import type {Direction, PrintedZone} from '../tableSchema';
 import type {Numeral} from './numeral';
+import {MIN_EASTING_M} from './numeral';
 import {readNumerals} from './readNumerals';
 import {tokenizeCells} from './tokenize';
 import type {Token} from './tokenize';
@@ -15,7 +16,6 @@ export interface ParsedValue {
 
 const BAND_PATTERN = /^[C-HJ-NP-X]$/i;
 const IGNORED_AFFIX_PATTERN = /^(?:[.,;:=()]|m|mts?|met(?:er|re|ro)s?)$/i;
-const MIN_EASTING_M = 100_000;
 
 /** Reads a zone such as `21N` or `35 L` at `index`. */
 export function readZone(

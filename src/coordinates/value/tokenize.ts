@@ -1,6 +1,7 @@
 import {findAxisWord} from './axisWords';
 import type {AxisWord} from './axisWords';
 import {normalizeText} from './normalizeText';
+import {splitRunOnWord} from './splitRunOnWord';
 
 export interface Token {
   type: 'number' | 'word' | 'symbol';
@@ -25,6 +26,8 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+const RUN_ON_PATTERN = /[a-z][A-Z]|^.{9}/;
+
 /** The spellings in which a comma is part of one number, and not a separator. */
 const COMMA_NUMBER_PATTERNS = [
   /^(?:\d{1,5},\d+|\d+,\d{1,5})$/,
@@ -38,6 +41,32 @@ function splitNumber(text: string): string[] {
     !text.includes(',') ||
     COMMA_NUMBER_PATTERNS.some(pattern => pattern.test(text));
   return isOneNumber ? [text] : text.split(/(,)/);
+}
+
+function appendWordTokens(
+  tokens: Token[],
+  text: string,
+  gap: Token['gap'],
+  cellIndex: number,
+) {
+  const followsMark =
+    gap !== 'cell' && `°'"`.includes(tokens[tokens.length - 1].text);
+  // Straight after an angle, L is the Portuguese leste.
+  const axisWord = findAxisWord(followsMark && text === 'L' ? 'leste' : text);
+  const followsAngle = followsMark && gap === 'none';
+  if (axisWord || !(followsAngle || RUN_ON_PATTERN.test(text))) {
+    tokens.push({type: 'word', text, gap, cellIndex, axisWord});
+    return;
+  }
+  splitRunOnWord(text, followsAngle).forEach((word, index) =>
+    tokens.push({
+      type: 'word',
+      text: word,
+      gap: index === 0 ? gap : 'space',
+      cellIndex,
+      axisWord: findAxisWord(word),
+    }),
+  );
 }
 
 function appendCellTokens(
@@ -60,13 +89,7 @@ function appendCellTokens(
         gap = 'none';
       }
     } else if (match[2]) {
-      tokens.push({
-        type: 'word',
-        text,
-        gap,
-        cellIndex,
-        axisWord: findAxisWord(text),
-      });
+      appendWordTokens(tokens, text, gap, cellIndex);
     } else {
       tokens.push({type: 'symbol', text, gap, cellIndex, axisWord: undefined});
     }

@@ -69,3 +69,13 @@ export function findAreaWarnings(
     ? [{kind: 'area', statedAreaM2: nearest.areaM2, areaM2}]
     : [];
 }
+
+/** Catches a lost last row, which leaves no gap in the numbering. */
+export function findCountWarnings({
+  rows,
+  facts: {cornerCount = 0},
+}: PrintedTable): Warning[] {
+  return rows.length > 0 && rows.length < cornerCount
+    ? [{kind: 'count', statedCount: cornerCount, rowCount: rows.length}]
+    : [];
+}

@@ -31,6 +31,17 @@ function isOrderAssumed({
   );
 }
 
+/** On a photo, headings that were not found may be there and unread. */
+function isHeadingUnread(context: PlacementContext): boolean {
+  const {region, layoutIndex = 0} = context.centralRow.row;
+  const hasGridHeadings = context.facts.layouts[layoutIndex]?.unit === 'metres';
+  return (
+    (region !== undefined || context.facts.flags.includes('unknownHeading')) &&
+    isOrderAssumed(context) &&
+    !hasGridHeadings
+  );
+}
+
 function listUnsignedAxes({rows, interpretation}: PlacementContext): GeoAxis[] {
   return AXES.filter(axis =>
     rows.every(row => isUnsigned(row, axis, interpretation)),
@@ -56,7 +67,11 @@ function checkWithoutRegion(
     return [{kind: 'hemisphere', axis: 'lng'}];
   }
 
-  const isUnconfirmed = unsignedAxes.length > 0 || isOrderAssumed(context);
+  const isUnconfirmed =
+    unsignedAxes.length > 0 ||
+    isOrderAssumed(context) ||
+    position.format === 'utm' ||
+    centralRow.row.region !== undefined;
   if (
     isUnconfirmed &&
     !flags.includes('offshore') &&
@@ -71,28 +86,36 @@ function checkWithoutRegion(
   if (mirroredAxis) {
     return [{kind: 'hemisphere', axis: mirroredAxis}];
   }
-  // On a photo, the headings may be there and unread.
-  return isOrderAssumed(context) &&
-    centralRow.row.region &&
-    !interpretation.isSwapped
+  if (flags.includes('unknownHeading') && isOrderAssumed(context)) {
+    return [{kind: 'axisOrder'}];
+  }
+  const swapped =
+    isHeadingUnread(context) &&
+    convertParsedRow(centralRow, {
+      ...interpretation,
+      isSwapped: !interpretation.isSwapped,
+    });
+  return swapped && hasPosition(swapped) && findCountryCode(swapped)
     ? [{kind: 'axisOrder'}]
     : [];
 }
 
 /** A positive decimal is north or east by convention. Bare DMS has no such convention. */
-function mayOmitSigns(
-  {centralRow, facts, choice}: PlacementContext,
-  {format}: Corner,
-): boolean {
+function mayOmitSigns(context: PlacementContext, {format}: Corner): boolean {
+  const {centralRow, facts, choice} = context;
   return (
     choice.placement.negatedAxes.length > 0 ||
     facts.flags.includes('ambiguousDash') ||
-    (format === 'dms' && !centralRow.values.some(value => value?.sign))
+    ((format === 'dms' || isHeadingUnread(context)) &&
+      !centralRow.values.some(value => value?.sign))
   );
 }
 
 /** Lists the unsigned axes on which either sign lands in a named country. */
-function findOpenAxes(context: PlacementContext, corner: Corner): GeoAxis[] {
+function findOpenAxes(
+  context: PlacementContext,
+  corner: Corner & LatLng,
+): GeoAxis[] {
   const {placement, alternatives} = context.choice;
   const isOpen = (axis: GeoAxis) =>
     alternatives.some(
@@ -100,7 +123,11 @@ function findOpenAxes(context: PlacementContext, corner: Corner): GeoAxis[] {
         isSwapped === placement.isSwapped &&
         negatedAxes.includes(axis) !== placement.negatedAxes.includes(axis),
     );
-  return mayOmitSigns(context, corner)
+  // The first country named is the issuer; a later one may be the holder's.
+  const isInLaterCountry =
+    measureRegionFit(corner, context.facts.countryCodes.slice(0, 1)) ===
+    'outside';
+  return isInLaterCountry || mayOmitSigns(context, corner)
     ? listUnsignedAxes(context).filter(isOpen)
     : [];
 }
@@ -109,13 +136,8 @@ function isOrderOpen(context: PlacementContext): boolean {
   const {placement, alternatives} = context.choice;
   const isUnexpectedlyOffshore =
     placement.fit === 'offshore' && !context.facts.flags.includes('offshore');
-  const isPastedGrid =
-    context.interpretation.unit === 'metres' && !context.centralRow.row.region;
-  const hasHeadings =
-    context.facts.layouts[context.centralRow.row.layoutIndex ?? 0]
-      ?.firstAxis !== undefined;
   const followsGridConvention =
-    context.interpretation.unit === 'metres' && (isPastedGrid || hasHeadings);
+    context.interpretation.unit === 'metres' && !isHeadingUnread(context);
   return (
     alternatives.some(({isSwapped}) => isSwapped !== placement.isSwapped) &&
     (placement.isSwapped ||

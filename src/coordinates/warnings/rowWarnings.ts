@@ -13,22 +13,29 @@ import {createRowReference} from './vertex';
 
 /** Nearer than this to the equator or Greenwich, a wrong sign is no 50 km outlier. */
 const MAX_UNNOTICED_FLIP_DEG = 0.5;
+/** Nearer than this, the first row's letter cannot be trusted to cover the rest. */
+const MAX_STRADDLING_DEG = 0.1;
 
-/** Finds rows that lack the hemisphere letter that most other rows print. */
+/** Finds rows that lack the hemisphere letter that other rows print. */
 function findMissingLetterWarnings(
   {rows, facts}: PrintedTable,
   corners: readonly Corner[],
   axis: GeoAxis,
 ): Warning[] {
   const letteredCount = rows.filter(row => findRowDirection(row, axis)).length;
-  if (letteredCount < 2 || letteredCount === rows.length) {
+  if (letteredCount === 0 || letteredCount === rows.length) {
     return [];
   }
+  const isOnFirstRowOnly =
+    letteredCount === 1 && findRowDirection(rows[0], axis);
+  const maxOffsetDeg = isOnFirstRowOnly
+    ? MAX_STRADDLING_DEG
+    : MAX_UNNOTICED_FLIP_DEG;
   return rows.flatMap((parsed, index): Warning[] => {
     const {row, values} = parsed;
     const isOpen =
       corners[index].format !== 'utm' &&
-      Math.abs(corners[index][axis] ?? Infinity) < MAX_UNNOTICED_FLIP_DEG &&
+      Math.abs(corners[index][axis] ?? Infinity) < maxOffsetDeg &&
       corners[index][axis] !== 0 &&
       !findRowDirection(parsed, axis) &&
       !values[corners[index].axes.indexOf(axis)]?.sign &&

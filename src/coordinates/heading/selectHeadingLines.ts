@@ -1,0 +1,95 @@
+import type {Line} from '../scan/line';
+import {isConjunction, isCornerWord, isFiller} from '../scan/vocabulary';
+import {foldText} from '../value/normalizeText';
+import type {Token} from '../value/tokenize';
+import {findMentions} from './findMentions';
+import type {Mention} from './findMentions';
+
+export interface HeadingLine {
+  line: Line;
+  mentions: Mention[];
+}
+
+const NEUTRAL_WORD_PATTERN =
+  /^(?:.|coord.*|koordinat|garis|utm|wgs|rgfg|dd|dms|decimal|deg.*|min.*|sec.*|grad.*)$/;
+
+export function hasBothAxes(mentions: readonly Mention[]): boolean {
+  return mentions.some(({axis}) => axis !== mentions[0].axis);
+}
+
+function isForeignWord(token: Token): boolean {
+  return (
+    token.type === 'word' &&
+    !(
+      token.axisWord ||
+      isFiller(token) ||
+      isConjunction(token) ||
+      isCornerWord(token)
+    ) &&
+    !NEUTRAL_WORD_PATTERN.test(foldText(token.text))
+  );
+}
+
+/** True if the two axes head separate cells, or stand side by side in one. */
+function namesBothColumns({line, mentions}: HeadingLine): boolean {
+  return mentions.slice(1).some((mention, index) => {
+    const previous = mentions[index];
+    const areInSeparateCells = mention.cell !== previous.cell && !line.isProse;
+    return (
+      mention.axis !== previous.axis &&
+      (areInSeparateCells || !mention.precedingTokens.some(isForeignWord))
+    );
+  });
+}
+
+/** True for a line such as `Longitude (W)` in a heading that takes several lines. */
+function namesOneColumn({line, mentions}: HeadingLine): boolean {
+  return (
+    !line.isProse &&
+    !line.tokens.some(
+      token =>
+        isForeignWord(token) &&
+        mentions.some(({cell}) => cell === line.cells[token.cellIndex]),
+    )
+  );
+}
+
+/** In a title or a sentence, a compass word is part of a name: "North West Block". */
+function readHeadingLine(line: Line): HeadingLine {
+  const mentions = findMentions(line);
+  const isBare = ({kind, isQualifier}: Mention) =>
+    kind === 'compass' && !isQualifier;
+  const areGridAxes = mentions
+    .filter(isBare)
+    .every(({direction}) => direction === 'N' || direction === 'E');
+  const keepsCompassWords =
+    !line.isProse &&
+    (line.cells.length > 1 ||
+      areGridAxes ||
+      isCornerWord(line.tokens[0]) ||
+      line.tokens.every(({text}) => text.length === 1));
+  return {
+    line,
+    mentions: keepsCompassWords
+      ? mentions
+      : mentions.filter(mention => !isBare(mention)),
+  };
+}
+
+/** Picks, from the lines above a table, those that head its columns. */
+export function selectHeadingLines(linesAbove: readonly Line[]): HeadingLine[] {
+  const lines = linesAbove
+    .map(readHeadingLine)
+    .filter(({mentions}) => mentions.length > 0);
+  const mainIndex = lines.map(namesBothColumns).lastIndexOf(true);
+  return lines.filter((line, index) => {
+    if (index >= mainIndex) {
+      return index === mainIndex || namesOneColumn(line);
+    }
+    const isUpperTier = line.line.tokens.some(
+      ({axisWord, text}) =>
+        axisWord && axisWord.kind !== 'compass' && !/^[A-Z]{2}$/.test(text),
+    );
+    return isUpperTier && namesBothColumns(line);
+  });
+}
