@@ -42,6 +42,8 @@ const draftSchema = z.object({
   table: cornerTableSchema,
   choices: userChoicesSchema,
   pages: z.array(draftPageSchema),
+  /** The parcels of a multi-parcel paper that have become claims. */
+  savedParcelIndexes: z.array(z.int()),
   /** The saved claim that this draft edits, and its revision at the start. */
   base: z.object({claimId: z.uuid(), revisionId: z.string()}).optional(),
   /** True until the first change. Discarding a pristine draft loses nothing. */
@@ -64,6 +66,7 @@ export function buildEmptyDraft(): Draft {
     table: EMPTY_TABLE,
     choices: DEFAULT_CHOICES,
     pages: [],
+    savedParcelIndexes: [],
     isPristine: true,
     createdAt: new Date().toISOString(),
   };

@@ -1,7 +1,11 @@
 import type {Claim, ClaimInput} from '../claims/claim';
 import {MIN_POLYGON_POINT_COUNT} from '../claims/point';
 import type {ClaimKind} from '../claims/point';
-import {createTableFromPoints, deriveCorners} from '../coordinates';
+import {
+  createTableFromPoints,
+  DEFAULT_CHOICES,
+  deriveCorners,
+} from '../coordinates';
 import type {Derivation} from '../coordinates';
 import type {LatLng} from '../geo/types';
 import {buildDraftPage, buildEmptyDraft} from './draft';
@@ -38,6 +42,31 @@ export function convertDraftToClaim(draft: Draft): ClaimInput {
     sourcePhotoId: pages.at(0)?.id,
     source: {table, choices, photos: pages},
   };
+}
+
+/** Returns the changes that ready a just-saved draft for its next parcel; null if none is left. */
+export function prepareNextParcel({
+  table,
+  choices,
+  base,
+  savedParcelIndexes: earlierIndexes,
+}: Draft): Partial<Draft> | null {
+  if (base || choices.parcelIndex === undefined) {
+    return null;
+  }
+  const savedParcelIndexes = [...earlierIndexes, choices.parcelIndex];
+  const parcelIndex = deriveCorners(table, choices).parcels.findIndex(
+    (_parcel, index) => !savedParcelIndexes.includes(index),
+  );
+  // The zone and the reverted fixes were chosen for the saved parcel only.
+  return parcelIndex < 0
+    ? null
+    : {
+        name: '',
+        kind: undefined,
+        savedParcelIndexes,
+        choices: {...DEFAULT_CHOICES, parcelIndex},
+      };
 }
 
 function hasSamePositions(a: readonly LatLng[], b: readonly LatLng[]): boolean {

@@ -6,11 +6,17 @@ interface Size {
   height: number;
 }
 
+/** Adds a margin that shows a minus sign or a last digit that the reader missed. */
+export function padRegion(region: PageRegion): PageRegion {
+  return {
+    ...region,
+    width: region.width + 2 * region.height,
+    height: 1.5 * region.height,
+  };
+}
+
 /** Returns the axis-aligned size that a rectangle covers when it is rotated. */
-export function computeRotatedSize(
-  {width, height}: Size,
-  rotationDeg: number,
-): Size {
+function computeRotatedSize({width, height}: Size, rotationDeg: number): Size {
   const cos = Math.abs(Math.cos((rotationDeg * Math.PI) / 180));
   const sin = Math.abs(Math.sin((rotationDeg * Math.PI) / 180));
   return {

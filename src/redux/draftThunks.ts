@@ -4,6 +4,7 @@ import {
   convertClaimToDraft,
   convertDraftToClaim,
   getLatestRevisionId,
+  prepareNextParcel,
 } from '../capture/draftConversion';
 import type {DraftEdit} from '../capture/draftEdits';
 import type {Claim} from '../claims/claim';
@@ -108,7 +109,7 @@ export function selectIsDraftOutdated(
   return claim !== undefined && getLatestRevisionId(claim) !== base?.revisionId;
 }
 
-/** Stores the claim, and only then discards the draft. */
+/** Stores the claim, and only then discards the draft, unless it has unsaved parcels. */
 export function saveDraft(draft: Draft): AppThunk<Promise<Claim>> {
   return async (dispatch, getState) => {
     let claim = draft.base && selectClaim(getState(), draft.base.claimId);
@@ -117,7 +118,12 @@ export function saveDraft(draft: Draft): AppThunk<Promise<Claim>> {
     } else if (!draft.isPristine) {
       claim = await dispatch(updateClaim(claim.id, convertDraftToClaim(draft)));
     }
-    await dispatch(discardDraft(draft.id));
+    const nextParcelChanges = prepareNextParcel(draft);
+    if (nextParcelChanges) {
+      dispatch(editDraft(draft.id, () => nextParcelChanges));
+    } else {
+      await dispatch(discardDraft(draft.id));
+    }
     return claim;
   };
 }
