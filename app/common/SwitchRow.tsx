@@ -3,6 +3,13 @@ import {colors} from '../styles/theme';
 import type {IconName} from './Icon';
 import {ListRow} from './ListRow';
 
+const SWITCH_COLORS = {
+  trackColor: {false: colors.border, true: colors.primary},
+  thumbColor: colors.surface,
+  // Read by react-native-web only.
+  activeThumbColor: colors.surface,
+};
+
 interface Props {
   icon: IconName;
   title: string;
@@ -20,8 +27,7 @@ export function SwitchRow({isOn, onChange, ...rowProps}: Props) {
           aria-label={rowProps.title}
           value={isOn}
           onValueChange={onChange}
-          thumbColor={colors.surface}
-          trackColor={{false: colors.border, true: colors.primary}}
+          {...SWITCH_COLORS}
         />
       }
     />

@@ -22,7 +22,7 @@ export const colors = {
   danger: '#B91C1C',
   dangerTint: '#FDEDED',
   mapBackground: '#2B3530',
-  mapDoubt: '#FACC15',
+  doubt: '#FACC15',
   mapPosition: '#1D7BFF',
 } as const;
 export type ColorName = keyof typeof colors;

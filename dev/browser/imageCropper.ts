@@ -2,20 +2,15 @@ import type {ImageCropper} from '../../src/capture/services';
 
 export const browserImageCropper: ImageCropper = {
   async cropImage(sourceUri, {left, top, width, height}) {
-    const response = await fetch(sourceUri);
-    const bitmap = await createImageBitmap(
-      await response.blob(),
-      left,
-      top,
+    const image = Object.assign(new Image(), {src: sourceUri});
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), {
       width,
       height,
-    );
-    const canvas = new OffscreenCanvas(width, height);
+    });
     canvas
       .getContext('2d', {willReadFrequently: true})
-      ?.drawImage(bitmap, 0, 0);
-    return URL.createObjectURL(
-      await canvas.convertToBlob({type: 'image/jpeg'}),
-    );
+      ?.drawImage(image, -left, -top);
+    return canvas.toDataURL('image/jpeg');
   },
 };

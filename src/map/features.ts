@@ -11,6 +11,7 @@ const ACCURACY_CIRCLE_VERTEX_COUNT = 36;
 /** Selects the style layers that draw a feature. */
 export type FeatureRole =
   | 'claim'
+  | 'boundary'
   | 'marker'
   | 'corner'
   | 'doubtful'
@@ -42,6 +43,16 @@ function createPolygonFeature(
   });
 }
 
+function createLineFeature(
+  role: FeatureRole,
+  points: readonly LatLng[],
+): MapFeature {
+  return createFeature(role, {
+    type: 'LineString',
+    coordinates: toPositions(points),
+  });
+}
+
 export function buildPointFeatures(
   role: FeatureRole,
   points: readonly LatLng[],
@@ -66,6 +77,8 @@ export function buildClaimFeatures({
   return kind === 'polygon' && points.length >= MIN_POLYGON_POINT_COUNT
     ? [
         createPolygonFeature('claim', points),
+        // A separate line, because MapLibre drops a self-crossing polygon of zero net area.
+        createLineFeature('boundary', [...points, points[0]]),
         ...buildPointFeatures('corner', points),
       ]
     : buildPointFeatures('marker', points);
@@ -75,13 +88,7 @@ export function buildRulerFeatures(points: readonly LatLng[]): MapFeature[] {
   const pointFeatures = buildPointFeatures('rulerPoint', points);
   return points.length < 2
     ? pointFeatures
-    : [
-        createFeature('rulerLine', {
-          type: 'LineString',
-          coordinates: toPositions(points),
-        }),
-        ...pointFeatures,
-      ];
+    : [createLineFeature('rulerLine', points), ...pointFeatures];
 }
 
 export function buildPositionFeatures(

@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
   },
   normal: {backgroundColor: colors.scrim},
-  doubtful: {backgroundColor: colors.mapDoubt},
+  doubtful: {backgroundColor: colors.doubt},
   selected: {backgroundColor: colors.primary},
 });

@@ -37,14 +37,14 @@ const FILLS: [FeatureRole, color: string, opacity: number][] = [
 ];
 
 const LINES: [FeatureRole, color: string, opacity: number][] = [
-  ['claim', colors.accent, 0.85],
+  ['boundary', colors.accent, 0.85],
   ['rulerLine', colors.surface, 1],
 ];
 
 const CIRCLES: [FeatureRole, color: string, radius: number][] = [
   ['corner', colors.accent, 3],
   ['marker', colors.accent, 6],
-  ['doubtful', colors.mapDoubt, 6],
+  ['doubtful', colors.doubt, 6],
   ['selected', colors.primary, 8],
   ['rulerPoint', colors.text, 5],
   ['stalePosition', colors.border, 7],

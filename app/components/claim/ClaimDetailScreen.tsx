@@ -20,11 +20,11 @@ import type {StackScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../providers/storeHooks';
 import {spacing} from '../../styles/theme';
 import {RouteDownloadSheet} from '../download/RouteDownloadSheet';
+import {SourcePhotos} from '../photo/SourcePhotos';
 import {ClaimActions} from './ClaimActions';
 import type {ClaimSheet} from './ClaimActions';
 import {NotesField} from './NotesField';
 import {RenameSheet} from './RenameSheet';
-import {SourcePhotos} from './SourcePhotos';
 import {VertexRow} from './VertexRow';
 
 export function ClaimDetailScreen({

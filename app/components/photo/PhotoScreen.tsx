@@ -35,8 +35,8 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
     scale * Math.max(width, height),
   );
   const outlineSize = {
-    width: scale * region.width + spacing.md,
-    height: scale * region.height + spacing.sm,
+    width: scale * region.width,
+    height: scale * region.height,
   };
 
   return (

@@ -16,7 +16,7 @@ import {useRowActions} from './rows/useRowActions';
 import {ParcelSheet} from './sheets/ParcelSheet';
 import {SaveSheet} from './sheets/SaveSheet';
 import {ZoneSheet} from './sheets/ZoneSheet';
-import {TableActions} from './TableActions';
+import {ReviewFooter} from './ReviewFooter';
 import {useEditDraft} from './useEditDraft';
 
 type SheetName = 'zone' | 'parcel' | 'paste' | 'save';
@@ -64,7 +64,7 @@ export function DraftReview({draft, onSaved}: Props) {
           />
         }
         footer={
-          <TableActions
+          <ReviewFooter
             draft={draft}
             derivation={derivation}
             onAddRow={rowActions.addRow}

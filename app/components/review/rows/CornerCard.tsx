@@ -1,93 +1,38 @@
-import {memo} from 'react';
 import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {changeRow} from '../../../../src/capture/draftEdits';
 import type {SourcePhoto} from '../../../../src/capture/sourcePhoto';
-import type {Corner, CornerRow, Warning} from '../../../../src/coordinates';
-import {AppText} from '../../../common/AppText';
-import {Button} from '../../../common/Button';
+import type {PageRegion} from '../../../../src/reading/transcript';
 import {Card} from '../../../common/Card';
-import {Touchable} from '../../../common/Touchable';
-import {useDescribeWarning} from '../../../common/useDescribeWarning';
 import {colors, spacing} from '../../../styles/theme';
 import {PhotoStrip} from '../../photo/PhotoStrip';
-import {useEditDraft} from '../useEditDraft';
-import {CornerSummary} from './CornerSummary';
 
-export interface CornerCardProps {
-  draftId: string;
-  row: CornerRow;
-  index: number;
-  warnings?: Warning[];
+interface Props extends PropsWithChildren {
   photo?: SourcePhoto;
-  onSelect: (rowId: string | null) => void;
+  region?: PageRegion;
+  hasWarning: boolean;
+  isSelected: boolean;
 }
 
-/** `children` are the editing controls of the selected row. */
-export const CornerCard = memo(function CornerCardView({
-  draftId,
-  row,
-  index,
-  corner,
-  warnings = [],
+export function CornerCard({
   photo,
-  onSelect,
+  region,
+  hasWarning,
+  isSelected,
   children,
-}: PropsWithChildren<CornerCardProps & {corner: Corner}>) {
-  const {t} = useTranslation();
-  const describeWarning = useDescribeWarning();
-  const editDraft = useEditDraft(draftId);
-  const isExpanded = children !== undefined;
-  const hasWarning = warnings.length > 0;
-
+}: Props) {
   return (
     <Card
       testID="corner-row"
       style={[
         styles.card,
         hasWarning && styles.flagged,
-        isExpanded && styles.expanded,
+        isSelected && styles.selected,
       ]}>
-      {photo && row.region && <PhotoStrip photo={photo} region={row.region} />}
-      <Touchable
-        aria-expanded={isExpanded}
-        accessibilityHint={t('review.row.editHint')}
-        onPress={() => onSelect(isExpanded ? null : row.id)}
-        style={styles.summary}>
-        <CornerSummary
-          row={row}
-          index={index}
-          corner={corner}
-          hasWarning={hasWarning}
-          isExpanded={isExpanded}
-        />
-        {row.rawText !== '' && (
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={isExpanded ? undefined : 1}>
-            {t('review.row.rawText', {text: row.rawText})}
-          </AppText>
-        )}
-      </Touchable>
+      {photo && region && <PhotoStrip photo={photo} region={region} />}
       {children}
-      {warnings.map((warning, warningIndex) => (
-        <AppText key={warningIndex} variant="detail" color="warning">
-          {describeWarning(warning)}
-        </AppText>
-      ))}
-      {row.isDoubtful && (
-        <Button
-          variant="text"
-          icon="checkmark-circle-outline"
-          label={t('review.row.confirm')}
-          onPress={() => editDraft(changeRow(row.id, {isDoubtful: false}))}
-        />
-      )}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {
@@ -97,7 +42,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.surface,
   },
-  flagged: {borderColor: colors.mapDoubt, backgroundColor: colors.warningTint},
-  expanded: {borderColor: colors.accent, backgroundColor: colors.surface},
-  summary: {gap: spacing.xs},
+  flagged: {borderColor: colors.doubt, backgroundColor: colors.warningTint},
+  selected: {borderColor: colors.accent, backgroundColor: colors.surface},
 });

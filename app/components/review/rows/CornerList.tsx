@@ -8,6 +8,7 @@ import {KeyboardAwareList} from '../../../common/KeyboardAwareList';
 import {spacing} from '../../../styles/theme';
 import type {ReviewProps} from '../reviewProps';
 import {CornerCard} from './CornerCard';
+import {CornerDetails} from './CornerDetails';
 import {RowEditor} from './RowEditor';
 import type {RowActions} from './useRowActions';
 import {useScrollToRow} from './useScrollToRow';
@@ -39,24 +40,32 @@ export function CornerList({
   const scrollProps = useScrollToRow(rows, scrollRequest);
 
   function renderRow({item: row, index}: ListRenderItemInfo<CornerRow>) {
-    const cardProps = {
+    const isSelected = row.id === selectedRowId;
+    const rowProps = {
       draftId: draft.id,
       row,
       index,
-      warnings: warningsByRowId.get(row.id),
-      photo: draft.pages.find(page => page.id === row.photoId),
+      warnings: warningsByRowId.get(row.id) ?? [],
       onSelect: selectRow,
     };
-    return row.id === selectedRowId ? (
-      <RowEditor
-        {...cardProps}
-        interpretation={interpretation}
-        previousRowId={rows[index - 1]?.id}
-        nextRowId={rows[index + 1]?.id}
-        rowActions={rowActions}
-      />
-    ) : (
-      <CornerCard {...cardProps} corner={corners[index]} />
+    return (
+      <CornerCard
+        photo={draft.pages.find(page => page.id === row.photoId)}
+        region={row.region}
+        hasWarning={rowProps.warnings.length > 0}
+        isSelected={isSelected}>
+        {isSelected ? (
+          <RowEditor
+            {...rowProps}
+            interpretation={interpretation}
+            previousRowId={rows[index - 1]?.id}
+            nextRowId={rows[index + 1]?.id}
+            rowActions={rowActions}
+          />
+        ) : (
+          <CornerDetails {...rowProps} corner={corners[index]} />
+        )}
+      </CornerCard>
     );
   }
 
@@ -67,6 +76,7 @@ export function CornerList({
       data={rows}
       keyExtractor={row => row.id}
       renderItem={renderRow}
+      initialNumToRender={6}
       keyboardGap={KEYBOARD_GAP_PT}
       maintainVisibleContentPosition={
         selectedRowId === null ? undefined : SCROLL_ANCHOR

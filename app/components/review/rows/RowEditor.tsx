@@ -10,8 +10,8 @@ import {IconButton} from '../../../common/IconButton';
 import {Row} from '../../../common/Row';
 import {TextField} from '../../../common/TextField';
 import {useEditDraft} from '../useEditDraft';
-import {CornerCard} from './CornerCard';
-import type {CornerCardProps} from './CornerCard';
+import {CornerDetails} from './CornerDetails';
+import type {RowProps} from './CornerDetails';
 import type {RowActions} from './useRowActions';
 import {ValueFields} from './ValueFields';
 
@@ -19,7 +19,7 @@ const COMMIT_DELAY_MS = 350;
 
 type RowText = Pick<CornerRow, 'label' | 'values'>;
 
-interface Props extends CornerCardProps {
+interface Props extends RowProps {
   interpretation: Interpretation;
   previousRowId?: string;
   nextRowId?: string;
@@ -35,17 +35,17 @@ export function RowEditor({
   previousRowId,
   nextRowId,
   rowActions,
-  ...cardProps
+  ...rowProps
 }: Props) {
-  const {id, label, values} = cardProps.row;
+  const {id, label, values} = rowProps.row;
   const {t} = useTranslation();
-  const editDraft = useEditDraft(cardProps.draftId);
+  const editDraft = useEditDraft(rowProps.draftId);
   const [text, setText] = useState<RowText>({label, values});
   const commitText = useDebouncedCallback(
     (changes: RowText) => editDraft(changeRow(id, changes)),
     COMMIT_DELAY_MS,
   );
-  const row = {...cardProps.row, ...text};
+  const row = {...rowProps.row, ...text};
   const corner = convertRow(row, interpretation);
 
   useLayoutEffect(() => commitText.flush, [commitText]);
@@ -59,7 +59,7 @@ export function RowEditor({
     nextRowId ? rowActions.showRow(nextRowId) : rowActions.addRow();
 
   return (
-    <CornerCard {...cardProps} row={row} corner={corner}>
+    <CornerDetails {...rowProps} row={row} corner={corner}>
       <TextField
         label={t('review.row.label')}
         value={text.label}
@@ -106,7 +106,7 @@ export function RowEditor({
           onPress={() => rowActions.selectRow(null)}
         />
       </Row>
-    </CornerCard>
+    </CornerDetails>
   );
 }
 
