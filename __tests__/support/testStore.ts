@@ -35,8 +35,13 @@ export async function startTestStore(services = createTestServices()) {
 /** Resolves once `predicate` holds for the store's state. */
 export function waitForState(store, predicate) {
   return new Promise<void>(resolve => {
-    const checkState = () => predicate(store.getState()) && resolve();
-    store.subscribe(checkState);
+    const unsubscribe = store.subscribe(checkState);
+    function checkState() {
+      if (predicate(store.getState())) {
+        unsubscribe();
+        resolve();
+      }
+    }
     checkState();
   });
 }
