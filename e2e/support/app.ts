@@ -70,3 +70,16 @@ export async function getMapRegion(page: Page): Promise<MapRegion> {
       .getAttribute('data-region'),
   );
 }
+
+/** Waits for a debounced write, so that a reload does not race it. */
+export async function waitForStoredText(page: Page, text: string) {
+  await expect
+    .poll(async () => {
+      const {origins} = await page.context().storageState({indexedDB: true});
+      const records = origins[0].indexedDB.find(
+        ({name}) => name === 'cornerpost-records',
+      ).stores[0].records;
+      return records.some(({value}) => value.includes(text));
+    })
+    .toBe(true);
+}
