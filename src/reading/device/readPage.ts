@@ -1,84 +1,94 @@
-import type {Transcript} from '../transcript';
+import {UNREADABLE_CELL_TEXT} from '../transcript';
+import type {Transcript, TranscriptCell} from '../transcript';
+import {createCellReader} from './cellReader';
+import type {CellReader} from './cellReader';
 import {detectText} from './detection/detectText';
 import type {PagePixels} from './detection/detectText';
-import {computeLayout, transformDetection} from './layout/pageLayout';
-import type {PageLayout} from './layout/pageLayout';
+import {MIN_BOX_GAP_HEIGHTS} from './ink/segments';
+import {isTextBlurred} from './ink/sharpness';
+import {arrangeLines} from './layout/lines';
+import {flattenPage} from './layout/pageLayout';
 import {computeRegion} from './layout/region';
-import {getWidth, mergeBoxes} from './layout/textBox';
-import type {TextBox} from './layout/textBox';
-import {computeMean, sortBy} from './math/statistics';
-import {createRotation} from './math/transform';
-import {sampleCrop} from './recognition/crop';
-import {createAlphabet, extractFrames} from './recognition/frames';
-import {decodeGreedily, joinGlyphs} from './recognition/greedyDecoder';
-import type {OcrModels} from './runtime';
+import {mergeBoxes} from './layout/textBox';
+import type {Transform} from './math/transform';
+import {turnUpright} from './orientation';
+import {mapInSequence} from './sequence';
+import type {Recognize} from './recognition/recognizer';
+import type {RunModel} from './runtime';
+import {analyzeTables} from './table/analyzeTables';
+import type {TableAnalysis} from './table/analyzeTables';
+import type {Line} from './table/cell';
 
-const CROP_HEIGHT_PX = 48;
-const MIN_DIGIT_PROBABILITY = 0.9;
+// The progress at the end of each stage: its usual share of a page's time.
+const DETECTED_FRACTION = 0.3;
+const RECOGNIZED_FRACTION = 0.85;
 
+interface PageModels {
+  runDetector: RunModel;
+  recognize: Recognize;
+}
+
+async function transcribeLine(
+  line: Line,
+  formats: TableAnalysis['formats'],
+  reader: CellReader,
+): Promise<TranscriptCell[]> {
+  // Outside a table, ink that gives no text is a stain, a stamp or a signature.
+  const cells = line.filter(
+    cell => cell.reading.text !== '' || formats.has(cell),
+  );
+  return mapInSequence(cells, async cell => {
+    const verdict = await reader.confirmCell(cell, line, formats.get(cell));
+    return {
+      ...verdict,
+      text: verdict.text || UNREADABLE_CELL_TEXT,
+      span: {left: cell.box.left, right: cell.box.right},
+    };
+  });
+}
+
+/** Runs every stage of the reader on one page. See docs/reader.md. */
 export async function readPage(
   pixels: PagePixels,
-  models: OcrModels,
+  {runDetector, recognize}: PageModels,
   onProgress: (fraction: number) => void,
 ): Promise<Transcript> {
-  const alphabet = createAlphabet(models.dictionary);
+  const createReader = (imageToPage: Transform) =>
+    createCellReader({image: pixels.image, imageToPage}, recognize);
+  const reportStage = (start: number, end: number) => (fraction: number) =>
+    onProgress(start + fraction * (end - start));
 
-  async function readBox({imageToPage}: PageLayout, box: TextBox) {
-    const padded = {
-      ...box,
-      left: box.left - 0.9 * box.height,
-      right: box.right + 0.9 * box.height,
-      height: 2.2 * box.height,
-    };
-    const width = 8 * Math.ceil((6 * getWidth(padded)) / padded.height);
-    const crop = sampleCrop({image: pixels.image, imageToPage}, padded, {
-      width,
-      height: CROP_HEIGHT_PX,
-    });
-    const plane = new Float32Array(crop.data).map(level => level / 127.5 - 1);
-    const data = new Float32Array(3 * plane.length);
-    [0, 1, 2].forEach(channel => data.set(plane, channel * plane.length));
-    const dims = [1, 3, CROP_HEIGHT_PX, width];
-    const output = await models.runRecognizer({data, dims});
-    return decodeGreedily(extractFrames(output, alphabet));
-  }
-
-  async function scoreLayout(candidate: PageLayout) {
-    const samples = sortBy(candidate.lines.flat(), box =>
-      Math.abs(getWidth(box) / box.height - 10),
-    ).slice(0, 3);
-    const probabilities = [0];
-    for (const box of samples) {
-      const glyphs = await readBox(candidate, box);
-      probabilities.push(...glyphs.map(glyph => glyph.probability));
-    }
-    return computeMean(probabilities);
-  }
-
-  const detection = await detectText(pixels, models.runDetector);
-  const upright = computeLayout(detection);
-  const flipped = computeLayout(
-    transformDetection(detection, createRotation(Math.PI)),
+  const {boxes, imageToPage} = await turnUpright(
+    flattenPage(await detectText(pixels, runDetector)),
+    createReader,
   );
-  const isFlipped = (await scoreLayout(flipped)) > (await scoreLayout(upright));
-  const layout = isFlipped ? flipped : upright;
-  const lines: Transcript['lines'] = [];
-  for (const boxes of layout.lines) {
-    const cells = [];
-    const lineBox = mergeBoxes(boxes);
-    for (const box of boxes) {
-      const glyphs = await readBox(layout, {...box, height: lineBox.height});
-      cells.push({
-        text: joinGlyphs(glyphs),
-        span: {left: box.left, right: box.right},
-        isDoubtful: glyphs.some(
-          ({char, probability}) =>
-            /\d/.test(char) && probability < MIN_DIGIT_PROBABILITY,
-        ),
-      });
-    }
-    lines.push({cells, region: computeRegion(lineBox, layout.imageToPage)});
-    onProgress(lines.length / layout.lines.length);
-  }
-  return {lines};
+  onProgress(DETECTED_FRACTION);
+
+  const reader = createReader(imageToPage);
+  const detectedLines = await mapInSequence(
+    arrangeLines(boxes, MIN_BOX_GAP_HEIGHTS),
+    line => reader.readCells(line.flatMap(reader.findSegments)),
+    reportStage(DETECTED_FRACTION, RECOGNIZED_FRACTION),
+  );
+  const {lines, formats} = await analyzeTables(
+    detectedLines.filter(line => line.length > 0),
+    reader,
+  );
+  const transcriptLines = await mapInSequence(
+    lines,
+    async line => ({
+      cells: await transcribeLine(line, formats, reader),
+      region: computeRegion(
+        mergeBoxes(line.map(cell => cell.box)),
+        imageToPage,
+      ),
+    }),
+    reportStage(RECOGNIZED_FRACTION, 1),
+  );
+  return {
+    lines: transcriptLines.filter(line => line.cells.length > 0),
+    isBlurred: isTextBlurred(
+      formats.size > 0 ? [...formats.keys()] : lines.flat(),
+    ),
+  };
 }

@@ -3,6 +3,7 @@ import {computeSum} from '../math/statistics';
 import {createRotation} from '../math/transform';
 import type {Transform} from '../math/transform';
 import type {GrayImage, ImageSize, RunModel} from '../runtime';
+import {createGrayTensor} from '../tensor';
 import {convertToBox} from './componentBox';
 import {findComponents} from './components';
 import type {Component} from './components';
@@ -11,7 +12,7 @@ import type {Component} from './components';
 const DETECTOR_SIDE_PX = 960;
 /** The detector's total stride: each input side must be a multiple of it. */
 const DETECTOR_STRIDE_PX = 32;
-const CHANNEL_COUNT = 3;
+
 /** Gray levels under ImageNet normalization, averaged over the channels. */
 const NORMALIZED_LEVELS = Float32Array.from(
   {length: 256},
@@ -48,18 +49,15 @@ function createInput(thumbnail: GrayImage, isTurned: boolean) {
   const {width, height} = getTurnedSize(thumbnail, isTurned);
   const rowBytes = thumbnail.width * bytesPerPixel;
   const step = isTurned ? rowBytes : bytesPerPixel;
-  const planeSize = width * height;
-  const data = new Float32Array(CHANNEL_COUNT * planeSize);
-  for (let y = 0; y < height; y++) {
-    let source = isTurned ? (height - 1 - y) * bytesPerPixel : y * rowBytes;
-    const rowEnd = (y + 1) * width;
-    for (let target = y * width; target < rowEnd; target++, source += step) {
-      data[target] = NORMALIZED_LEVELS[pixels[source]];
+  return createGrayTensor({width, height}, plane => {
+    for (let y = 0; y < height; y++) {
+      let source = isTurned ? (height - 1 - y) * bytesPerPixel : y * rowBytes;
+      const rowEnd = (y + 1) * width;
+      for (let target = y * width; target < rowEnd; target++, source += step) {
+        plane[target] = NORMALIZED_LEVELS[pixels[source]];
+      }
     }
-  }
-  data.copyWithin(planeSize, 0, planeSize);
-  data.copyWithin(2 * planeSize, 0, planeSize);
-  return {data, dims: [1, CHANNEL_COUNT, height, width]};
+  });
 }
 
 /** Text is sideways when most of its area lies in tall, narrow components. */

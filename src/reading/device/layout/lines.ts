@@ -1,4 +1,4 @@
-import {computeMean, sortBy} from '../math/statistics';
+import {computeMean, computeMedian, sortBy} from '../math/statistics';
 import {
   getCenterlinePoint,
   getCenterY,
@@ -9,8 +9,8 @@ import type {TextBox} from './textBox';
 
 /** Under half the tightest line pitch, in text heights. */
 const MAX_LINE_OFFSET_HEIGHTS = 0.75;
-/** Boxes this close, in text heights, would appear in each other's crops. */
-const MAX_WORD_GAP_HEIGHTS = 1.2;
+/** Of the page's median. The detector understates faint text and lone marks. */
+const MIN_HEIGHT_SHARE = 0.9;
 
 /** Returns the line that `box` continues, if any. */
 function findLine(lines: TextBox[][], box: TextBox): TextBox[] | undefined {
@@ -43,17 +43,33 @@ export function groupIntoLines(boxes: TextBox[]): TextBox[][] {
   return sortBy(lines, line => computeMean(line.map(getCenterY)));
 }
 
-/** Joins the boxes of a line that only a word space separates. */
-export function joinWords(line: TextBox[]): TextBox[] {
-  const {height} = mergeBoxes(line);
+/** Joins the boxes of a line that lie close together, and gives all the line's height. */
+function joinBoxes(
+  line: TextBox[],
+  minGapHeights: number,
+  minHeight: number,
+): TextBox[] {
+  const height = Math.max(minHeight, mergeBoxes(line).height);
   const joined = line.slice(0, 1);
   for (const box of line.slice(1)) {
     const last = joined[joined.length - 1];
-    if (-measureOverlap(last, box) < MAX_WORD_GAP_HEIGHTS * height) {
+    if (-measureOverlap(last, box) < minGapHeights * height) {
       joined[joined.length - 1] = mergeBoxes([last, box]);
     } else {
       joined.push(box);
     }
   }
-  return joined;
+  return joined.map(box => ({...box, height}));
+}
+
+/** Groups boxes into lines in which no two boxes are closer than `minGapHeights`. */
+export function arrangeLines(
+  boxes: TextBox[],
+  minGapHeights: number,
+): TextBox[][] {
+  const minHeight =
+    MIN_HEIGHT_SHARE * computeMedian(boxes.map(box => box.height));
+  return groupIntoLines(boxes).map(line =>
+    joinBoxes(line, minGapHeights, minHeight),
+  );
 }

@@ -2,7 +2,7 @@ import type {Detection} from '../detection/detectText';
 import {computeMedian, listAdjacentPairs} from '../math/statistics';
 import {composeTransforms, createRotation} from '../math/transform';
 import type {Transform} from '../math/transform';
-import {groupIntoLines, joinWords} from './lines';
+import {groupIntoLines} from './lines';
 import {getCenter, getWidth, measureOverlap, transformBox} from './textBox';
 import type {TextBox} from './textBox';
 import {COLUMN_WARP, fitWarp, ROW_WARP} from './warp';
@@ -15,12 +15,6 @@ import type {PointPair} from './warp';
 const LINK_GAPS_HEIGHTS = [0, 8, Infinity];
 /** Boxes are vertically aligned when they share this much of the wider one. */
 const MIN_ALIGNED_OVERLAP = 0.8;
-
-export interface PageLayout {
-  /** In page coordinates, where rows are level and columns are vertical. */
-  lines: TextBox[][];
-  imageToPage: Transform;
-}
 
 export function transformDetection(
   {boxes, imageToPage}: Detection,
@@ -85,14 +79,10 @@ function fitColumnWarp(boxes: TextBox[]): Transform {
   return fitWarp(COLUMN_WARP, pairs);
 }
 
-/** Removes skew, curl and perspective, and groups the boxes into lines. */
-export function computeLayout(detection: Detection): PageLayout {
+/** Removes skew, curl and perspective: rows become level and columns vertical. */
+export function flattenPage(detection: Detection): Detection {
   const skew = createRotation(estimateSkewRad(detection.boxes));
   const deskewed = transformDetection(detection, skew);
   const leveled = transformDetection(deskewed, fitRowWarp(deskewed.boxes));
-  const flat = transformDetection(leveled, fitColumnWarp(leveled.boxes));
-  return {
-    lines: groupIntoLines(flat.boxes).map(joinWords),
-    imageToPage: flat.imageToPage,
-  };
+  return transformDetection(leveled, fitColumnWarp(leveled.boxes));
 }

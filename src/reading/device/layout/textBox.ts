@@ -71,3 +71,13 @@ export function transformBox(box: TextBox, transform: Transform): TextBox {
     centerline: sortBy(box.centerline.map(transform.apply), point => point.x),
   };
 }
+
+/** Returns the part of `box` within `span`, which may extend beyond it. */
+export function sliceBox(box: TextBox, {left, right}: Span): TextBox {
+  const centerline = [
+    getCenterlinePoint(box, left),
+    ...box.centerline.filter(({x}) => x > left && x < right),
+    getCenterlinePoint(box, right),
+  ];
+  return {left, right, height: box.height, centerline};
+}

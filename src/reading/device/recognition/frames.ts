@@ -1,3 +1,4 @@
+import {normalizeText} from '../../../coordinates/value/normalizeText';
 import type {FloatTensor} from '../runtime';
 
 /** The CTC blank: no character starts in this frame. */
@@ -16,13 +17,19 @@ const MIN_CANDIDATE_PROBABILITY = 0.001;
 const COMMON_REMAINDER = 0.002;
 /** The thousands of other classes are searched only if they hold this much. */
 const RARE_REMAINDER = 0.3;
-const COMMON_CHAR_PATTERN = /^[ -\u017f\u2010-\u2033、。，：．＂＇－]?$/;
+/** The blank, Latin script and punctuation, with their full-width forms. */
+const COMMON_CHAR_PATTERN =
+  /^[ -\u017f\u2010-\u2033○〇\u3001-\u3003\uff01-\uff5e]?$/;
 
 export interface Alphabet {
-  /** Indexed by output class. */
+  /** Indexed by output class. Variants of a character, such as ’ and ′, are equal. */
   chars: string[];
   commonClasses: number[];
   rareClasses: number[];
+}
+
+function normalizeChar(char: string): string {
+  return normalizeText(char).replace(/[○〇]/, 'O').trim() || char;
 }
 
 export function createAlphabet(dictionary: string): Alphabet {
@@ -34,7 +41,19 @@ export function createAlphabet(dictionary: string): Alphabet {
   );
   // In code point order the blank, marks and digits come first.
   commonClasses.sort((a, b) => (chars[a] < chars[b] ? -1 : 1));
+  for (const index of commonClasses) {
+    chars[index] = normalizeChar(chars[index]);
+  }
   return {chars, commonClasses, rareClasses};
+}
+
+function addCandidate(frame: Frame, char: string, probability: number): void {
+  const variant = frame.find(candidate => candidate.char === char);
+  if (variant) {
+    variant.probability += probability;
+  } else {
+    frame.push({char, probability});
+  }
 }
 
 function extractFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
@@ -46,7 +65,7 @@ function extractFrame(probabilities: Float32Array, alphabet: Alphabet): Frame {
       const probability = probabilities[classes[index]];
       remainder -= probability;
       if (probability >= MIN_CANDIDATE_PROBABILITY) {
-        frame.push({char: alphabet.chars[classes[index]], probability});
+        addCandidate(frame, alphabet.chars[classes[index]], probability);
       }
     }
     return remainder;

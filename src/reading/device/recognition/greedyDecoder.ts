@@ -1,9 +1,28 @@
 import {BLANK} from './frames';
 import type {Candidate, Frame} from './frames';
 
+const DIGIT_IN_WORD_PATTERN =
+  /(?<=[a-z]{2})\d(?=[a-z])|(?<![\d.,])\d(?=[a-z]{3})/g;
+const MIN_LETTER_PROBABILITY = 0.01;
+
 /** A decoded character, at the frame where it is most probable. */
 export interface Glyph extends Candidate {
   frameIndex: number;
+}
+
+/** A digit inside a word, as in Extensi6n, is the letter that its frame also offers. */
+function restoreLetters(glyphs: Glyph[], frames: Frame[]): void {
+  const text = glyphs.map(glyph => glyph.char[0]).join('');
+  for (const {index} of text.matchAll(DIGIT_IN_WORD_PATTERN)) {
+    const letter = frames[glyphs[index].frameIndex].find(
+      ({char, probability}) =>
+        /[A-Za-zà-ü]/.test(char) && probability >= MIN_LETTER_PROBABILITY,
+    );
+    glyphs[index] = {
+      ...glyphs[index],
+      char: letter?.char ?? glyphs[index].char,
+    };
+  }
 }
 
 /** Takes each frame's best character, collapsing repeats and dropping blanks. */
@@ -22,6 +41,7 @@ export function decodeGreedily(frames: Frame[]): Glyph[] {
     }
     previousChar = char;
   });
+  restoreLetters(glyphs, frames);
   return glyphs;
 }
 

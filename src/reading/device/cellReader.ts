@@ -1,0 +1,84 @@
+import type {PageSurface} from './ink/crop';
+import {getHeight} from './ink/inkMap';
+import {findSegments} from './ink/segments';
+import type {Segment} from './ink/segments';
+import {getWidth} from './layout/textBox';
+import type {TextBox} from './layout/textBox';
+import {sortBy} from './math/statistics';
+import type {Recognize} from './recognition/recognizer';
+import {VIEWS} from './recognition/views';
+import type {View} from './recognition/views';
+import type {ColumnFormat} from './repair/columnFormat';
+import {judgeReadings} from './repair/verdict';
+import type {Verdict} from './repair/verdict';
+import type {Cell} from './table/cell';
+
+/** Reads the cells of one page. `line` holds the cells beside those being read. */
+export interface CellReader {
+  findSegments(box: TextBox): Segment[];
+  /** Reads the segments of one line, once, in a single inference. */
+  readCells(segments: Segment[], line?: Cell[]): Promise<Cell[]>;
+  /** Reads `cell` in further views for as long as it remains doubtful. */
+  confirmCell(
+    cell: Cell,
+    line: Cell[],
+    format: ColumnFormat | undefined,
+  ): Promise<Verdict>;
+}
+
+/**
+ * In digit heights. The recognizer infers the text's direction from the text,
+ * so with nothing beside it, a short symmetric cell such as 00 reads as 品.
+ */
+const MIN_STANDALONE_WIDTH = 2.5;
+
+function selectContext(segments: Segment[], line: Segment[]): Segment[] {
+  if (
+    segments.some(
+      segment =>
+        getWidth(segment) >= MIN_STANDALONE_WIDTH * getHeight(segment.band),
+    )
+  ) {
+    return [];
+  }
+  const neighbors = line.filter(cell => !segments.includes(cell));
+  return sortBy(neighbors, cell => -getWidth(cell)).slice(0, 1);
+}
+
+export function createCellReader(
+  surface: PageSurface,
+  recognize: Recognize,
+): CellReader {
+  const recognizeInLine = (segments: Segment[], line: Cell[], view: View) =>
+    recognize([...segments, ...selectContext(segments, line)], view);
+
+  return {
+    findSegments: box => findSegments(surface, box),
+
+    async readCells(segments, line = []) {
+      if (segments.length === 0) {
+        return [];
+      }
+      const readings = await recognizeInLine(segments, line, VIEWS[0]);
+      return segments.map((segment, index) => ({
+        ...segment,
+        reading: readings[index],
+      }));
+    },
+
+    async confirmCell(cell, line, format) {
+      const readings = [cell.reading];
+      let verdict = judgeReadings(readings, format);
+      while (verdict.isDoubtful && readings.length < VIEWS.length) {
+        const [reading] = await recognizeInLine(
+          [cell],
+          line,
+          VIEWS[readings.length],
+        );
+        readings.push(reading);
+        verdict = judgeReadings(readings, format);
+      }
+      return verdict;
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import {computeMedian, computeQuantile} from '../math/statistics';
+import type {Segment} from './segments';
+
+/** Strokes whose edges are this wide, in digit heights, run into each other. */
+const MAX_SHARP_EDGE_WIDTH = 0.2;
+/** Selects the steepest edges, without depending on a single noisy pixel. */
+const EDGE_QUANTILE = 0.95;
+const SAMPLE_STEP_PX = 3;
+const MAX_SAMPLE_WIDTH_PX = 120;
+const MAX_SEGMENT_COUNT = 24;
+
+/** Returns the distance over which paper turns into ink, in digit heights. */
+export function measureEdgeWidth({ink, band, left, right}: Segment): number {
+  const {data, width, strokeLevel} = ink;
+  const end = Math.min(right - 1, left + MAX_SAMPLE_WIDTH_PX);
+  const slopes = [1];
+  for (let y = band.top; y < band.bottom; y += SAMPLE_STEP_PX) {
+    for (let index = y * width + left; index < y * width + end; index++) {
+      slopes.push(Math.abs(data[index + 1] - data[index]));
+    }
+  }
+  const edgeWidthPx = strokeLevel / computeQuantile(slopes, EDGE_QUANTILE);
+  return edgeWidthPx / (band.bottom - band.top);
+}
+
+export function isTextBlurred(segments: Segment[]): boolean {
+  const step = Math.ceil(segments.length / MAX_SEGMENT_COUNT);
+  const samples = segments.filter((_, index) => index % step === 0);
+  return computeMedian(samples.map(measureEdgeWidth)) > MAX_SHARP_EDGE_WIDTH;
+}

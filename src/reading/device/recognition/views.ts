@@ -1,0 +1,72 @@
+import {getHeight} from '../ink/inkMap';
+import type {Segment} from '../ink/segments';
+import {getWidth} from '../layout/textBox';
+import type {Span} from '../layout/textBox';
+import {computeSum} from '../math/statistics';
+import type {Vector} from '../math/transform';
+
+/** One way to scale text for the recognizer. */
+export interface View {
+  /** The height of a digit in the input. */
+  digitHeightPx: number;
+  /** The input width of a piece of text that is as wide as a digit is tall. */
+  unitWidthPx: number;
+}
+
+/**
+ * The first view reads every cell: tall, for the marks, and narrowed, which
+ * saves time at no cost in accuracy. The others differ enough to err differently.
+ */
+export const VIEWS: View[] = [
+  {digitHeightPx: 33, unitWidthPx: 26},
+  {digitHeightPx: 23, unitWidthPx: 24},
+  {digitHeightPx: 29, unitWidthPx: 33},
+];
+
+/** The recognizer outputs one frame for this many input columns. */
+export const FRAME_WIDTH_PX = 8;
+/** On each side of a segment. */
+const PADDING_PX = 12;
+/** Bounds the output, which takes 26 kB a frame. */
+const MAX_TEXT_WIDTH_PX = 4000;
+
+/** The input columns, in whole frames, that hold one segment and its padding. */
+export interface Slot extends Span {
+  segment: Segment;
+  /** Input pixels for each pixel of the segment's ink map. */
+  scale: Vector;
+}
+
+/** Places `segments` side by side in one input. */
+export function allocateSlots(segments: Segment[], view: View): Slot[] {
+  const unitCount = computeSum(
+    segments.map(segment => getWidth(segment) / getHeight(segment.band)),
+  );
+  const unitWidthPx = Math.min(view.unitWidthPx, MAX_TEXT_WIDTH_PX / unitCount);
+  let right = 0;
+  return segments.map(segment => {
+    const bandHeight = getHeight(segment.band);
+    const scale = {
+      x: unitWidthPx / bandHeight,
+      y: view.digitHeightPx / bandHeight,
+    };
+    const widthPx = getWidth(segment) * scale.x + 2 * PADDING_PX;
+    const left = right;
+    right += FRAME_WIDTH_PX * Math.ceil(widthPx / FRAME_WIDTH_PX);
+    return {left, right, segment, scale};
+  });
+}
+
+export function convertToInkX(
+  {left, segment, scale}: Slot,
+  inputX: number,
+): number {
+  return segment.left + (inputX - left - PADDING_PX) / scale.x;
+}
+
+export function convertToInputX(
+  {left, segment, scale}: Slot,
+  inkX: number,
+): number {
+  return left + PADDING_PX + (inkX - segment.left) * scale.x;
+}

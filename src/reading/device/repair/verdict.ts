@@ -1,0 +1,113 @@
+import {groupBy} from '../../../coordinates/collections';
+import {computeSum, sortBy} from '../math/statistics';
+import type {Reading} from '../recognition/recognizer';
+import {applyFormat} from './columnFormat';
+import type {ColumnFormat} from './columnFormat';
+import {isPlausibleDeviation} from './deviation';
+import {hasMalformedAngle} from './notation';
+
+export interface Verdict {
+  text: string;
+  isDoubtful: boolean;
+}
+
+interface Vote extends Reading {
+  /** False for a reading that cannot be what is printed. */
+  isPlausible: boolean;
+  /** True when the reading cannot be accepted on its confidence alone. */
+  needsConfirmation: boolean;
+}
+
+/** The mean confidence that confirms a value, by the number of readings that agree. */
+const MIN_CONFIDENCE_BY_VOTE_COUNT = [Infinity, 0.98, 0.9, 0.8];
+
+/** Returns the characters that decide a cell's value, without spelling variants. */
+function getValueKey(text: string): string {
+  const parts =
+    text.match(/-?\d(?:[.,]?\d)*|(?<![a-z])[a-z]{1,2}(?![a-z])/gi) ?? [];
+  const isProse = /[a-z]{3}/i.test(text);
+  return parts
+    .filter(part => !isProse || /\d/.test(part))
+    .join('')
+    .replace(/,/g, '.')
+    .toUpperCase();
+}
+
+function hasMinoritySign(text: string, {texts}: ColumnFormat): boolean {
+  const isNegative = text.startsWith('-');
+  const sameSignCount = texts.filter(
+    other => other.startsWith('-') === isNegative,
+  ).length;
+  return 2 * sameSignCount <= texts.length;
+}
+
+/** In a column with negative values, any mark before a number may be a faded minus. */
+function hasAmbiguousSign(text: string, {texts}: ColumnFormat): boolean {
+  return (
+    /^[^\dA-Za-z+-]+\d/.test(text) && texts.some(other => other.startsWith('-'))
+  );
+}
+
+function createVote(reading: Reading, format: ColumnFormat | undefined): Vote {
+  const formattedText = format && applyFormat(reading.text, format);
+  const text = formattedText ?? reading.text;
+  const isReadable = text !== '' && !hasMalformedAngle(text);
+  if (!format) {
+    return {
+      ...reading,
+      isPlausible: isReadable,
+      needsConfirmation: reading.hasUnreadInk && /\d/.test(text),
+    };
+  }
+  return {
+    ...reading,
+    text,
+    isPlausible:
+      isReadable &&
+      !hasAmbiguousSign(reading.text, format) &&
+      (formattedText !== undefined || isPlausibleDeviation(text, format)),
+    needsConfirmation:
+      reading.hasUnreadInk ||
+      formattedText === undefined ||
+      getValueKey(text) !== getValueKey(reading.text) ||
+      hasMinoritySign(text, format),
+  };
+}
+
+function sumConfidence(votes: Vote[]): number {
+  return computeSum(votes.map(vote => vote.confidence));
+}
+
+/**
+ * Chooses among the readings of one cell. The result is always one of them,
+ * and is doubtful unless every plausible reading gives the same value.
+ */
+export function judgeReadings(
+  readings: Reading[],
+  format: ColumnFormat | undefined,
+): Verdict {
+  const votes = sortBy(
+    readings.map(reading => createVote(reading, format)),
+    vote => -vote.confidence,
+  );
+  const groups = groupBy(
+    votes.filter(vote => vote.isPlausible),
+    vote => getValueKey(vote.text),
+  );
+  const [winners] = sortBy(
+    [...groups.values()],
+    group => -sumConfidence(group),
+  );
+  if (!winners) {
+    return {text: votes[0].text, isDoubtful: true};
+  }
+  const isUnconfirmed =
+    winners.length === 1 && (winners[0].needsConfirmation || votes.length > 1);
+  const isConfident =
+    sumConfidence(winners) / winners.length >=
+    MIN_CONFIDENCE_BY_VOTE_COUNT[winners.length];
+  return {
+    text: winners[0].text,
+    isDoubtful: groups.size > 1 || isUnconfirmed || !isConfident,
+  };
+}
