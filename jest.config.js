@@ -41,7 +41,7 @@ module.exports = {
     {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
-      resolver: 'react-native-worklets/jest/resolver',
+      resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/__tests__/phone/setup.js',

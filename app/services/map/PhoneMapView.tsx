@@ -9,6 +9,7 @@ import {
 import type {
   CameraRef,
   MapRef,
+  PressEvent,
   ViewState,
   ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
@@ -86,6 +87,13 @@ export function PhoneMapView({
     reportRegion(nativeEvent);
   }
 
+  function handlePress(event: NativeSyntheticEvent<PressEvent>) {
+    // A marker's event would bubble to the map and count as a second tap.
+    event.stopPropagation();
+    const [lng, lat] = event.nativeEvent.lngLat;
+    onPress?.({lat, lng});
+  }
+
   function handleLoad() {
     setIsLoaded(true);
     void mapRef.current?.getViewState().then(reportRegion);
@@ -112,9 +120,7 @@ export function PhoneMapView({
       }
       onRegionIsChanging={handleRegionEvent}
       onRegionDidChange={handleRegionEvent}
-      onPress={({nativeEvent: {lngLat}}) =>
-        onPress?.({lat: lngLat[1], lng: lngLat[0]})
-      }>
+      onPress={handlePress}>
       <Camera
         ref={cameraRef}
         initialViewState={toCameraOptions(initialCamera)}
@@ -134,7 +140,8 @@ export function PhoneMapView({
           id={id}
           lngLat={toLngLat(position)}
           anchor="bottom"
-          onPress={() => onPress?.(position)}>
+          // On Android a marker consumes the tap, and reports where it was.
+          onPress={handlePress}>
           {element}
         </Marker>
       ))}
