@@ -7,6 +7,7 @@ export type PickedDirectory = {
   displayName: string;
 };
 
+/** A size or time that the provider does not report is 0. */
 export type DirectoryFile = {
   name: string;
   sizeBytes: number;
@@ -16,9 +17,15 @@ export type DirectoryFile = {
 export interface Spec extends TurboModule {
   /** Shows the system's directory picker. Resolves to null on cancellation. */
   pickDirectory(): Promise<PickedDirectory | null>;
-  /** Lists direct children, including those that are not downloaded yet. */
+  /**
+   * Lists direct children, including those that are not downloaded yet. Where
+   * a drive has equal names, all but one get a suffix: "x (duplicate 1).json".
+   */
   listFiles(handle: string): Promise<DirectoryFile[]>;
-  /** Reads UTF-8 text. Rejects if the provider cannot supply the content now. */
+  /**
+   * Rejects if the provider cannot supply the content now. Invalid UTF-8 gives
+   * replacement characters on Android, and an empty string on iOS.
+   */
   readFile(handle: string, name: string): Promise<string>;
   /** Creates or replaces the file. */
   writeFile(handle: string, name: string, text: string): Promise<DirectoryFile>;
