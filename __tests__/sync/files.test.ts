@@ -100,6 +100,7 @@ test('a device repairs its own failed write in place', async () => {
 test.each([
   ['is not downloaded', () => Promise.reject(new Error('Not downloaded'))],
   ['is partly downloaded', async text => truncateText(text)],
+  ['was too new before an app update', async () => NEWER_TEXT],
   ['still has its old content', async text => text],
 ])('a file that %s is read again', async (_description, readFirstTime) => {
   const {directory, local, remote, claim} = await startSyncedPair();
@@ -138,4 +139,18 @@ test('a lost local record is restored from its unchanged file', async () => {
   await local.restartApp();
   await local.runSync();
   expect(local.getClaims()).toEqual([claim]);
+});
+
+test('a large download stays within the 999 keys of an Android transaction', async () => {
+  const {directory, local} = await startSyncedPair();
+  for (let index = 0; index < 1000; index++) {
+    directory.writeFile(`${index}.json`, buildFileText({id: randomUUID()}));
+  }
+  const setManySpy = jest.spyOn(local.services.keyValueStore, 'setMany');
+  await local.runSync();
+  const keyCounts = setManySpy.mock.calls.map(
+    ([entries]) => Object.keys(entries).length,
+  );
+  expect(local.getClaims()).toHaveLength(1001);
+  expect(Math.max(...keyCounts)).toBeLessThanOrEqual(999);
 });

@@ -20,6 +20,9 @@ import {
 } from './syncSlice';
 import type {SyncFailure} from './syncSlice';
 
+/** A transaction holds at most 999 keys before Android 12, and one version can write several. */
+const MERGE_BATCH_SIZE = 100;
+
 /** Discards `files` if the user has picked another directory since they were listed. */
 function saveFileIndex(
   directory: SyncDirectory,
@@ -50,9 +53,12 @@ function downloadChanges(directory: SyncDirectory, store: SyncStore): AppThunk {
     );
     const versions = readings.flatMap(({claim}) => claim ?? []);
     const files = readings.map(({file}) => file);
-    await dispatch(
-      writeClaims(state => mergeClaims(selectClaimRecords(state), versions)),
-    );
+    for (let start = 0; start < versions.length; start += MERGE_BATCH_SIZE) {
+      const batch = versions.slice(start, start + MERGE_BATCH_SIZE);
+      await dispatch(
+        writeClaims(state => mergeClaims(selectClaimRecords(state), batch)),
+      );
+    }
     await dispatch(saveFileIndex(directory, files));
   };
 }

@@ -39,6 +39,8 @@ function needsRead(
   return (
     hasChanged(file, metadata) ||
     mayBecomeReadable(file) ||
+    // The app may have been updated since the file was skipped.
+    file.skipReason === 'newerFormat' ||
     isLocalRecordMissing
   );
 }

@@ -25,8 +25,10 @@ export const sync = {
       'Skipped {{count, number}} file that your drive has not downloaded yet:',
     unavailable_other:
       'Skipped {{count, number}} files that your drive has not downloaded yet:',
-    damaged_one: 'Skipped {{count, number}} unfinished or damaged file:',
-    damaged_other: 'Skipped {{count, number}} unfinished or damaged files:',
+    damaged_one:
+      'Skipped {{count, number}} unfinished or damaged file. If this lasts, delete it from the folder:',
+    damaged_other:
+      'Skipped {{count, number}} unfinished or damaged files. If this lasts, delete them from the folder:',
     newerFormat_one:
       'Skipped {{count, number}} file from a newer Cornerpost. Update this app to open it:',
     newerFormat_other:

@@ -25,8 +25,10 @@ export const sync: typeof english = {
   skipped: {
     unavailable_one: '已跳过 {{count, number}} 个云盘尚未下载的文件：',
     unavailable_other: '已跳过 {{count, number}} 个云盘尚未下载的文件：',
-    damaged_one: '已跳过 {{count, number}} 个不完整或已损坏的文件：',
-    damaged_other: '已跳过 {{count, number}} 个不完整或已损坏的文件：',
+    damaged_one:
+      '已跳过 {{count, number}} 个不完整或已损坏的文件。如果一直如此，请将其从文件夹中删除：',
+    damaged_other:
+      '已跳过 {{count, number}} 个不完整或已损坏的文件。如果一直如此，请将其从文件夹中删除：',
     newerFormat_one:
       '已跳过 {{count, number}} 个来自更新版本界桩的文件，更新本应用后即可打开：',
     newerFormat_other:
