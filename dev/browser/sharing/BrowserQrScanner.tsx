@@ -6,7 +6,7 @@ import type {QrScannerProps} from '../../../app/components/share/scannerServices
 const LABEL_STYLE: CSSProperties = {
   display: 'grid',
   gap: 12,
-  width: 200,
+  width: 260,
   margin: 'auto',
   color: 'white',
   font: '14px system-ui',
