@@ -27,6 +27,7 @@ export function Banner({tone, message, actions = []}: Props) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Row style={[styles.message, actions.length > 1 && styles.fullWidth]}>
         <Icon name={TONE_ICONS[tone]} color={foreground} />

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from './AppText';
 import {Banner} from './Banner';
@@ -11,7 +12,9 @@ interface Props {
   message: string;
   confirmLabel: string;
   /** The sheet closes when this resolves, and shows an error when it rejects. */
-  onConfirm: () => Promise<unknown>;
+  onConfirm?: () => Promise<unknown>;
+  /** Runs once the confirmed sheet is hidden. Navigating earlier can freeze iOS. */
+  onFinished?: () => void;
   onClose: () => void;
 }
 
@@ -20,16 +23,28 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   onConfirm,
+  onFinished,
   ...sheetProps
 }: Props) {
   const {t} = useTranslation();
+  const isConfirmedRef = useRef(false);
   const confirmation = useAsyncAction(async () => {
-    await onConfirm();
+    await onConfirm?.();
+    isConfirmedRef.current = true;
     sheetProps.onClose();
   });
+
+  function handleHidden() {
+    if (isConfirmedRef.current) {
+      isConfirmedRef.current = false;
+      onFinished?.();
+    }
+  }
+
   return (
     <Sheet
       {...sheetProps}
+      onHidden={handleHidden}
       footer={
         <>
           <Button

@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +9,9 @@ import {colors, radii, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
+
+/** Keeps the sheet moving while JavaScript is busy reading or parsing. */
+const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
 
 interface Props extends PropsWithChildren {
   isVisible: boolean;
@@ -38,6 +41,7 @@ export function Sheet({
     <Modal
       isVisible={isVisible}
       aria-label={title}
+      useNativeDriver={HAS_NATIVE_DRIVER}
       backdropOpacity={0.45}
       backdropTransitionOutTiming={1}
       onBackdropPress={onClose}

@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Claim} from '../../../src/claims/claim';
+import {openClaimDraft} from '../../../src/redux/draftThunks';
 import {Card} from '../../common/Card';
 import {ListRow} from '../../common/ListRow';
+import {useAppDispatch} from '../../providers/storeHooks';
 import {OfflineStatusTag} from '../download/OfflineStatusTag';
 import {ClaimShareRows} from '../share/ClaimShareRows';
 
@@ -9,12 +12,18 @@ export type ClaimSheet = 'download' | 'rename' | 'delete';
 
 interface Props {
   claim: Claim;
-  onEditPoints: () => void;
   onOpenSheet: (sheet: ClaimSheet) => void;
 }
 
-export function ClaimActions({claim, onEditPoints, onOpenSheet}: Props) {
+export function ClaimActions({claim, onOpenSheet}: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function editPoints() {
+    navigation.navigate('Review', {draftId: dispatch(openClaimDraft(claim))});
+  }
+
   return (
     <>
       <Card>
@@ -30,7 +39,7 @@ export function ClaimActions({claim, onEditPoints, onOpenSheet}: Props) {
         <ListRow
           icon="create-outline"
           title={t('claim.editPoints')}
-          onPress={onEditPoints}
+          onPress={editPoints}
         />
         <ListRow
           icon="text-outline"

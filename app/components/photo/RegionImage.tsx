@@ -31,7 +31,8 @@ export function RegionImage({uri, rect, region, scale}: Props) {
     <Image
       aria-hidden
       source={{uri}}
-      resizeMethod="scale"
+      // Android otherwise halves an image over 2048 pixels.
+      resizeMethod="none"
       fadeDuration={0}
       style={[styles.image, geometry]}
     />

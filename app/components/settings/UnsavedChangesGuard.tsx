@@ -8,21 +8,22 @@ import {ConfirmSheet} from '../../common/ConfirmSheet';
 export function UnsavedChangesGuard({hasChanges}: {hasChanges: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [isAsking, setIsAsking] = useState(false);
+
+  usePreventRemove(hasChanges, ({data}) => {
+    setBlockedAction(data.action);
+    setIsAsking(true);
+  });
 
   return (
     <ConfirmSheet
-      isVisible={blockedAction !== null}
+      isVisible={isAsking}
       title={t('settings.unsaved.title')}
       message={t('settings.unsaved.message')}
       confirmLabel={t('settings.unsaved.discard')}
-      onConfirm={async () =>
-        blockedAction && navigation.dispatch(blockedAction)
-      }
-      onClose={() => setBlockedAction(null)}
+      onFinished={() => blockedAction && navigation.dispatch(blockedAction)}
+      onClose={() => setIsAsking(false)}
     />
   );
 }

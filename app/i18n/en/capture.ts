@@ -49,7 +49,7 @@ export const capture = {
     readerFailed: 'The photo could not be read. Retry, or type the points.',
     tooManyCorners: 'This page would take the list past 10,000 corners.',
     unreachable:
-      'Your server could not be reached. Check its address and your connection.',
+      'Your server could not be reached. Check its address and your connection. On an iPhone, also allow Local Network access.',
     unauthorized:
       'Your server did not accept the key. Check it under Settings, Photo reader.',
     rateLimited: 'Your server is too busy just now.',

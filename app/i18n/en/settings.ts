@@ -38,7 +38,7 @@ export const settings = {
     version: 'Version {{version}}',
     privacy: 'Privacy',
     privacyPromise:
-      'Your photos and coordinates stay on this phone, or in your own cloud folder if you turn on sync. There is no account, there are no ads, and nothing is sold.',
+      'Your photos and coordinates stay on this phone, or in your own cloud: the phone’s backup, and a folder of yours if you turn on sync. There is no account, there are no ads, and nothing is sold.',
     privacyRequests:
       'The imagery provider sees which map areas you load. A route server gets the two ends of a route, and a reading server gets your photos, only after you agree.',
     licences: 'Licences',

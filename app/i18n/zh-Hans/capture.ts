@@ -44,7 +44,8 @@ export const capture: typeof english = {
       '识别此页时应用两次被关闭。请关闭其他应用后重试，或手动输入坐标。',
     readerFailed: '未能识别照片。请重试，或手动输入坐标。',
     tooManyCorners: '加上此页后拐点将超过 10,000 个。',
-    unreachable: '无法连接您的服务器。请检查地址和网络。',
+    unreachable:
+      '无法连接您的服务器。请检查地址和网络。iPhone 还需允许访问本地网络。',
     unauthorized: '服务器不接受此密钥。请在“设置 › 照片识别”中检查。',
     rateLimited: '您的服务器暂时繁忙。',
     serverError: '您的服务器出错了。',
