@@ -1,8 +1,12 @@
 import {MAX_POINT_COUNT} from '../claims/point';
+import type {Transcript} from '../reading/transcript';
 import {CodedError} from '../util/errors';
 
 export const MAX_TEXT_BYTES = 2 * 1024 * 1024;
 const MAX_BYTES_PER_CODE_UNIT = 3;
+/** Latitude, longitude and height may each have a line. */
+const MAX_LINES_PER_CORNER = 3;
+const VALUE_PATTERN = /\d[.,°]\d|\d{6}/;
 
 export class InputLimitError extends CodedError<
   'textTooLarge' | 'tooManyCorners'
@@ -35,5 +39,15 @@ export function assertCornerCount(cornerCount: number): void {
       'tooManyCorners',
       `cornerCount ${cornerCount} exceeds ${MAX_POINT_COUNT}`,
     );
+  }
+}
+
+/** Refuses, before any parsing, a page that is far over the limit. */
+export function assertPageSize({lines}: Transcript): void {
+  if (lines.length > MAX_POINT_COUNT) {
+    const valueLines = lines.filter(({cells}) =>
+      cells.some(({text}) => VALUE_PATTERN.test(text)),
+    );
+    assertCornerCount(Math.floor(valueLines.length / MAX_LINES_PER_CORNER));
   }
 }

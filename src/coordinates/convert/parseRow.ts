@@ -3,6 +3,7 @@ import {getDirectionAxis, getOtherAxis} from '../value/axisWords';
 import {MIN_GRID_VALUE_M} from '../value/numeral';
 import {parseValue} from '../value/parseValue';
 import type {ParsedValue} from '../value/parseValue';
+import {parsePair} from './parsePair';
 
 /** All that a row says by itself, before any table-wide decision. */
 export interface ParsedRow {
@@ -50,8 +51,9 @@ function detectFirstAxis(
 }
 
 export function parseRow(row: CornerRow): ParsedRow {
-  const first = parseValue(row.values[0]);
-  const second = parseValue(row.values[1]);
+  // A position copied from a map app is pasted whole into the first field.
+  const pair = row.values[1] === '' ? parsePair(row.values[0]) : null;
+  const [first, second] = pair ?? row.values.map(parseValue);
   return {
     row,
     values: [first, second],

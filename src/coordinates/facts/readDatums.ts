@@ -74,6 +74,19 @@ const getDatumPatterns = compileSpellings(DATUM_SPELLINGS);
 const getPlaceDatumPatterns = compileSpellings(PLACE_DATUM_SPELLINGS);
 const getEllipsoidPatterns = compileSpellings(ELLIPSOID_SPELLINGS);
 
+const getAnyDatumPattern = createLazy(
+  () =>
+    new RegExp(
+      [
+        ...getDatumPatterns(),
+        ...getPlaceDatumPatterns(),
+        {pattern: EPSG_PATTERN},
+      ]
+        .map(({pattern}) => pattern.source)
+        .join('|'),
+    ),
+);
+
 function readPlaceDatum(
   name: string,
   foldedText: string,
@@ -111,6 +124,9 @@ export function findEpsgRange(text: string) {
 }
 
 export function readDatumNames(foldedText: string): string[] {
+  if (!getAnyDatumPattern().test(foldedText)) {
+    return [];
+  }
   const epsgName = findEpsgRange(foldedText)?.datumName;
   return [
     ...getDatumPatterns()

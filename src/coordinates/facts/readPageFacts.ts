@@ -49,9 +49,10 @@ function simplifyText(text: string): string {
 function getFactText({line, pairs}: ScannedLine): string {
   const hasWord = line.tokens.some(
     token =>
-      token.type === 'word' && (token.text.length > 1 || isIdeograph(token)),
+      token.type === 'word' &&
+      (token.text.length > 1 || isIdeograph(token) || pairs.length === 0),
   );
-  return hasWord || pairs.length === 0 ? simplifyText(getLineText(line)) : '';
+  return hasWord ? simplifyText(getLineText(line)) : '';
 }
 
 function readStatements(

@@ -4,7 +4,7 @@ import {AXIS_WORD_SPELLINGS, findAxisWord} from '../value/axisWords';
 import type {AxisWord} from '../value/axisWords';
 import {foldText, joinAcronyms} from '../value/normalizeText';
 import {tokenizeCells} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 
 /** An axis word in a heading. */
 export interface Mention extends AxisWord {

@@ -1,7 +1,7 @@
 import type {Line} from '../scan/line';
 import {isConjunction, isCornerWord, isFiller} from '../scan/vocabulary';
-import {foldText} from '../value/normalizeText';
-import type {Token} from '../value/tokenize';
+
+import type {Token} from '../value/token';
 import {findMentions} from './findMentions';
 import type {Mention} from './findMentions';
 
@@ -26,7 +26,7 @@ function isForeignWord(token: Token): boolean {
       isConjunction(token) ||
       isCornerWord(token)
     ) &&
-    !NEUTRAL_WORD_PATTERN.test(foldText(token.text))
+    !NEUTRAL_WORD_PATTERN.test(token.key)
   );
 }
 
@@ -76,10 +76,19 @@ function readHeadingLine(line: Line): HeadingLine {
   };
 }
 
+/** A line stays among those above the table while the next dozen are scanned. */
+const headingLineCache = new WeakMap<Line, HeadingLine>();
+
+function getHeadingLine(line: Line): HeadingLine {
+  const headingLine = headingLineCache.get(line) ?? readHeadingLine(line);
+  headingLineCache.set(line, headingLine);
+  return headingLine;
+}
+
 /** Picks, from the lines above a table, those that head its columns. */
 export function selectHeadingLines(linesAbove: readonly Line[]): HeadingLine[] {
   const lines = linesAbove
-    .map(readHeadingLine)
+    .map(getHeadingLine)
     .filter(({mentions}) => mentions.length > 0);
   const mainIndex = lines.map(namesBothColumns).lastIndexOf(true);
   return lines.filter((line, index) => {

@@ -2,7 +2,7 @@ import type {Direction, GeoAxis} from '../tableSchema';
 import {getOtherAxis} from '../value/axisWords';
 import type {Numeral} from '../value/numeral';
 import {joinTokens} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import type {ValueCandidate} from './findValueCandidates';
 import type {TokenRange} from './line';
 import type {Affix} from './readAffix';

@@ -1,5 +1,5 @@
 import type {Unit} from '../tableSchema';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {attachPairAffixes} from './attachAffixes';
 import type {ScannedValue} from './attachAffixes';
 import {resemblesBearing} from './findValueCandidates';

@@ -1,7 +1,7 @@
 import type {Numeral} from '../value/numeral';
 import {readMark} from '../value/readMarkedAngles';
 import {readNumerals} from '../value/readNumerals';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {isIdeograph} from './line';
 import {readPrefix, readSuffix} from './readAffix';
 import type {Affix} from './readAffix';

@@ -1,5 +1,5 @@
 import {readMark} from '../value/readMarkedAngles';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {countDigits, createLine, isBlankLine} from './line';
 import type {Line} from './line';
 import {isConjunction, isCornerWord} from './vocabulary';

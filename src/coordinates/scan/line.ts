@@ -4,7 +4,7 @@ import type {
   TranscriptLine,
 } from '../../reading/transcript';
 import {tokenizeCells} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 
 export interface Cell extends TranscriptCell {
   /** The region of the printed line that the cell is on. */
@@ -37,6 +37,9 @@ function detectProse(
   cells: readonly Cell[],
   tokens: readonly Token[],
 ): boolean {
+  if (!tokens.some(({type, axisWord}) => type === 'word' && !axisWord)) {
+    return false;
+  }
   const letterCounts = cells.map(() => 0);
   for (const token of tokens) {
     if (token.type === 'word' && !token.axisWord) {

@@ -1,6 +1,6 @@
 import type {Direction, GeoAxis} from '../tableSchema';
 import type {AxisWord} from '../value/axisWords';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {isFiller} from './vocabulary';
 
 /** The axis words on one side of a number, such as `Long. W` or `X =`. */

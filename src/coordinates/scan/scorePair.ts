@@ -1,7 +1,7 @@
 import {isUtmRange} from '../grid/zones';
 import type {Numeral} from '../value/numeral';
 import {MIN_GRID_VALUE_M} from '../value/numeral';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 
 /** The score of two numbers that cannot be one position. */
 export const NOT_A_PAIR = -Infinity;

@@ -18,7 +18,12 @@ const MIN_DISTINCTIVE_ANGLE_SCORE = 3.5;
 const MIN_EXTRA_COLUMN_SCORE = 8.5;
 
 /** True if the pair is a position whatever surrounds it. */
-function isSelfEvident({values, unit, line, start}: PairCandidate): boolean {
+export function isSelfEvident({
+  values,
+  unit,
+  line,
+  start,
+}: PairCandidate): boolean {
   const hasAxisWords = values.every(value => value.axis);
   if (unit === 'metres') {
     return hasAxisWords || readZone(line.tokens, start - 2) !== undefined;

@@ -1,5 +1,4 @@
-import {foldText} from '../value/normalizeText';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 
 /** Returns a test for the tokens that are one of the space-separated `spellings`. */
 function createMatcher(
@@ -7,9 +6,7 @@ function createMatcher(
 ): (token: Token | undefined) => boolean {
   const words = new Set(spellings.join(' ').split(' '));
   return token =>
-    token !== undefined &&
-    token.type !== 'number' &&
-    words.has(foldText(token.text));
+    token !== undefined && token.type !== 'number' && words.has(token.key);
 }
 
 /** May stand between a value and its axis word. */

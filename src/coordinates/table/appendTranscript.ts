@@ -1,7 +1,7 @@
 import type {Transcript} from '../../reading/transcript';
 import {mergeStatements, readPageFacts} from '../facts/readPageFacts';
 import {createHeading} from '../heading/readHeading';
-import {assertCornerCount} from '../limits';
+import {assertCornerCount, assertPageSize} from '../limits';
 import {getOpenParcel, removeOverlap} from '../parcel/continueTable';
 import {groupParcels} from '../parcel/groupParcels';
 import type {ParcelGroup} from '../parcel/groupParcels';
@@ -36,7 +36,11 @@ function internLayout(layouts: Layout[], layout: Layout): number {
 
 function createRow(
   entry: Entry,
-  keys: Pick<CornerRow, 'id' | 'layoutIndex' | 'parcelIndex'>,
+  {
+    id,
+    layoutIndex,
+    parcelIndex,
+  }: Pick<CornerRow, 'id' | 'layoutIndex' | 'parcelIndex'>,
   photoId: string | undefined,
 ): CornerRow {
   const {label, values, rawText, checkValues, isDoubtful, isStray, lead} =
@@ -44,15 +48,17 @@ function createRow(
   const {cells, tokens} = entry.source.line;
   const {region} = cells[tokens[lead.end]?.cellIndex ?? 0];
   return {
-    ...keys,
+    id,
     label,
     values,
     rawText,
-    ...(checkValues && {checkValues}),
-    ...(isDoubtful && {isDoubtful}),
-    ...(isStray && {isStray}),
-    ...(photoId !== undefined && {photoId}),
-    ...(region && {region}),
+    layoutIndex,
+    parcelIndex,
+    checkValues,
+    isDoubtful: isDoubtful || undefined,
+    isStray,
+    photoId,
+    region,
   };
 }
 
@@ -90,6 +96,7 @@ export function appendTranscript(
   transcript: Transcript,
   photoId?: string,
 ): CornerTable {
+  assertPageSize(transcript);
   const layouts = [...table.facts.layouts];
   const lastLayoutIndex = table.rows
     .filter(row => row.layoutIndex !== undefined)

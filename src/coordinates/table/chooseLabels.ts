@@ -50,6 +50,6 @@ export function chooseLabels(
         ));
     previousLabel =
       sequenceLabel ?? (isConstant ? '' : (entry.labelOptions[0] ?? ''));
-    return {...entry, label: previousLabel};
+    return previousLabel === '' ? entry : {...entry, label: previousLabel};
   });
 }

@@ -10,30 +10,53 @@ import {pairLoneValues} from './pairLoneValues';
 import {readPairEntries} from './readPairEntries';
 import {removeNonCorners} from './removeNonCorners';
 
-function findEntries(lines: readonly ScannedLine[]): Entry[] {
-  const wholeEntries = readPairEntries(lines);
+/** Finds the corners that are damaged, or spread over several places. */
+function findBrokenEntries(
+  lines: readonly ScannedLine[],
+  wholeEntries: readonly Entry[],
+): Entry[] {
   const unreadRows = findUnreadRows(lines);
-  const remainingLines = lines.filter(source => !unreadRows.has(source));
-  const sampleNumerals =
+  const remainingLines = lines.filter(
+    source => !unreadRows.has(source) && !isFullyRead(source),
+  );
+  const samples =
     wholeEntries[Math.floor(wholeEntries.length / 2)]?.numerals ?? [];
   const loneValues = remainingLines.flatMap(source =>
-    findLoneValues(source, sampleNumerals),
+    findLoneValues(source, samples),
   );
   const loneValueLines = new Set(loneValues.map(({source}) => source));
-  const unreadLines = remainingLines.filter(
-    source => source.line.isProse || !loneValueLines.has(source),
+  const otherEntries = remainingLines
+    .filter(source => source.line.isProse || !loneValueLines.has(source))
+    .flatMap(
+      source => readUnreadLine(source) ?? findMisreadAngles(source, samples),
+    );
+  return [
+    ...unreadRows.values(),
+    pairLoneValues(loneValues, wholeEntries),
+    otherEntries,
+  ].flat();
+}
+
+/** True if the line holds one position and at most a label. */
+function isFullyRead({line, pairs}: ScannedLine): boolean {
+  return (
+    pairs.length === 1 &&
+    pairs[0].start <= 1 &&
+    pairs[0].end === line.tokens.length
   );
-  return wholeEntries
-    .concat(
-      [...unreadRows.values()].flat(),
-      pairLoneValues(loneValues, wholeEntries),
-      unreadLines.flatMap(
-        source =>
-          (source.pairs.length === 0 && readUnreadLine(source)) ||
-          findMisreadAngles(source, sampleNumerals),
-      ),
-    )
-    .sort((a, b) => a.source.index - b.source.index || a.lead.end - b.lead.end);
+}
+
+function findEntries(lines: readonly ScannedLine[]): Entry[] {
+  const wholeEntries = readPairEntries(lines);
+  if (lines.every(isFullyRead)) {
+    return wholeEntries;
+  }
+  const entries = wholeEntries.concat(findBrokenEntries(lines, wholeEntries));
+  return orderColumns(
+    entries.sort(
+      (a, b) => a.source.index - b.source.index || a.lead.end - b.lead.end,
+    ),
+  );
 }
 
 /** Prose names a corner as it arrives and again as it leaves, in either axis order. */
@@ -71,7 +94,7 @@ function removeRestatements(entries: readonly Entry[]): Entry[] {
 
 /** Returns the corners on a page in boundary order, unreadable ones included. */
 export function extractEntries(lines: readonly ScannedLine[]): Entry[] {
-  const labelledEntries = chooseLabels(orderColumns(findEntries(lines)), lines);
+  const labelledEntries = chooseLabels(findEntries(lines), lines);
   return flagIrregularRows(
     removeNonCorners(removeRestatements(labelledEntries), lines),
   );

@@ -43,7 +43,12 @@ function isCoordinate(
 ): boolean {
   const isNear = isNearSample(numeral, samples);
   const isOtherColumn =
-    pairs.length > 0 && !line.isProse && line.cells.length > 1 && !isNear;
+    pairs.length > 0 &&
+    !line.isProse &&
+    line.cells.length > 1 &&
+    !(
+      isNear && numeral.decimalCount === pairs[0].values[0].numeral.decimalCount
+    );
   if (numeral.notation === 'packed' || isOtherColumn) {
     return false;
   }

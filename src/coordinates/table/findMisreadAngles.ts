@@ -4,7 +4,7 @@ import {isBearingWord} from '../scan/vocabulary';
 import type {Numeral} from '../value/numeral';
 import {parseValue} from '../value/parseValue';
 import {joinTokens} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {createUnreadEntry} from './entry';
 import type {Entry} from './entry';
 import {listGaps} from './findLoneValues';

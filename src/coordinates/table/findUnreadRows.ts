@@ -5,7 +5,7 @@ import type {TokenRange} from '../scan/line';
 import {isMostlyDigits} from '../scan/scanPage';
 import type {ScannedLine} from '../scan/scanPage';
 import {isCornerWord} from '../scan/vocabulary';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import type {Entry} from './entry';
 import {isNextLabel} from './labelSequence';
 import {readLeadingLabel, splitUnreadRow} from './splitUnreadRow';
@@ -151,8 +151,9 @@ export function findUnreadRows(
 
 /** Flags a line of digits under a heading, where no row at all may have parsed. */
 export function readUnreadLine(source: ScannedLine): Entry | undefined {
-  const {line, isUnderHeading} = source;
+  const {line, pairs, isUnderHeading} = source;
   return isUnderHeading &&
+    pairs.length === 0 &&
     line.cells.length > 1 &&
     isMostlyDigits(line) &&
     !hasText(line.tokens)

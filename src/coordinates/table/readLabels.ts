@@ -2,7 +2,7 @@ import {isIdeograph, startsPrintedLine} from '../scan/line';
 import type {Line, TokenRange} from '../scan/line';
 import {isCornerWord, isNumberSign, isParcelWord} from '../scan/vocabulary';
 import {joinTokens} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 
 const NAME_PATTERN =
   /^(?:[A-Z]{1,4}|[A-Z](?:\.[A-Z])+|[A-Za-z\d_./-]{0,16}\d[A-Za-z]?)'?$/;

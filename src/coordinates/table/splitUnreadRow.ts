@@ -4,7 +4,7 @@ import type {Line, TokenRange} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 import {isCornerWord} from '../scan/vocabulary';
 import {joinTokens} from '../value/tokenize';
-import type {Token} from '../value/tokenize';
+import type {Token} from '../value/token';
 import {createUnreadEntry} from './entry';
 import type {Entry} from './entry';
 import {readName, readNameAfter} from './readLabels';

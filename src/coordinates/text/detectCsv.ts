@@ -11,7 +11,7 @@ function isHeading(fields: readonly string[]): boolean {
       field =>
         field.trim().split(' ').length > MAX_HEADING_WORD_COUNT ||
         /\d[°º]/.test(field) ||
-        /^\W*[NSEW]?\W*\d/.test(field),
+        /^\W*[NSEW]?\W*\d|\d[.]\d/.test(field),
     )
   ) {
     return false;

@@ -110,8 +110,10 @@ function findMisreadWord(foldedWord: string): AxisWord | undefined {
 }
 
 /** Looks `word` up, tolerating a misread letter in a long word. */
-export function findAxisWord(word: string): AxisWord | undefined {
-  const foldedWord = foldText(word);
+export function findAxisWord(
+  word: string,
+  foldedWord = foldText(word),
+): AxisWord | undefined {
   if (word.length < MIN_FUZZY_LENGTH) {
     return (
       AXIS_WORDS.get(foldedWord) ??

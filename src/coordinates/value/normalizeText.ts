@@ -1,4 +1,4 @@
-const SPECIAL_CHARACTER_PATTERN = /[^\t -~°]/;
+const SPECIAL_CHARACTER_PATTERN = /[^\t -_a-~°]/;
 
 /**
  * Applied before NFKC, which would turn `º` into `o`, split `″` in two and
@@ -7,7 +7,7 @@ const SPECIAL_CHARACTER_PATTERN = /[^\t -~°]/;
 const UNICODE_REPLACEMENTS: [RegExp, string][] = [
   [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, ''],
   [/ ?\u030a|[º˚⁰ᵒ∘◦]/g, '°'],
-  [/ \u0301|[’‘´′ʹʼ‛＇]/g, "'"],
+  [/ \u0301|[`’‘´′ʹʼ‛＇]/g, "'"],
   [/[”“″ʺ˝„‟＂〃〞¨]/g, '"'],
   [/[−‐‑‒–—―﹣]/g, '-'],
   [/[①-⑳]/g, ' $& '],
@@ -27,7 +27,9 @@ export function normalizeText(text: string): string {
         text,
       ).normalize('NFKC')
     : text;
-  return composedText.replace(/['`]{2}|`/g, mark => (mark === '`' ? "'" : '"'));
+  return composedText.includes("''")
+    ? composedText.replace(/''/g, '"')
+    : composedText;
 }
 
 export function removeAccents(text: string): string {

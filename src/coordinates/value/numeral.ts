@@ -31,15 +31,22 @@ export const METRES_PER_DEGREE = 111_200;
 export const MIN_GRID_VALUE_M = 10_000;
 export const MIN_EASTING_M = 100_000;
 
-const INTEGER_PATTERN = /^\d+$/;
+const PARTS_PER_DEGREE = [1, 60, 3600];
 
 export function isInteger(text: string): boolean {
-  return INTEGER_PATTERN.test(text);
+  return countIntegerDigits(text) === text.length;
 }
 
 export function countIntegerDigits(text: string): number {
-  const markIndex = text.search(/[.,]/);
-  return markIndex < 0 ? text.length : markIndex;
+  let count = 0;
+  while (count < text.length && isDigit(text.charCodeAt(count))) {
+    count++;
+  }
+  return count;
+}
+
+export function isDigit(charCode: number): boolean {
+  return charCode >= 0x30 && charCode <= 0x39;
 }
 
 /** Builds an angle from the text of its degrees, minutes and seconds. */
@@ -53,12 +60,14 @@ export function createAngle(
   let decimalCount = 0;
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index];
-    const value = Number(part.replace(',', '.'));
     const digitCount = countIntegerDigits(part);
+    const value = Number(
+      part.startsWith(',', digitCount) ? part.replace(',', '.') : part,
+    );
     const followsFraction = decimalCount > 0;
     const isValid =
       index === 0 || (value < 60 && digitCount <= 2 && !followsFraction);
-    magnitude += isValid ? value / 60 ** index : NaN;
+    magnitude += isValid ? value / PARTS_PER_DEGREE[index] : NaN;
     decimalCount = Math.max(0, part.length - digitCount - 1);
   }
   return {

@@ -3,7 +3,7 @@ import type {Numeral} from './numeral';
 import {MIN_EASTING_M} from './numeral';
 import {readNumerals} from './readNumerals';
 import {tokenizeCells} from './tokenize';
-import type {Token} from './tokenize';
+import type {Token} from './token';
 
 /** One coordinate. `310,840` has both readings; the table decides between them. */
 export interface ParsedValue {

@@ -1,31 +1,12 @@
 import {countIntegerDigits, createAngle, isInteger} from './numeral';
 import type {Numeral} from './numeral';
-import type {Token} from './tokenize';
-
-type Mark = 'degree' | 'minute' | 'second';
+import type {Mark, Token} from './token';
 
 interface Part {
   text: string;
   mark: Mark | undefined;
   end: number;
 }
-
-const MARK_SPELLINGS: [Mark, string][] = [
-  [
-    'degree',
-    '° * d deg degs degree degrees degré degrés degres gr graden grado grados grau graus derajat',
-  ],
-  ['minute', "' min mins minute minutes minuten minuto minutos menit"],
-  [
-    'second',
-    '" sec secs second seconds seconde secondes seconden seg segundo segundos detik',
-  ],
-];
-const MARKS = new Map(
-  MARK_SPELLINGS.flatMap(([mark, spellings]) =>
-    spellings.split(' ').map(spelling => [spelling, mark] as const),
-  ),
-);
 
 /** Reads the letters that are marks only in context: `5o12'`, `5d12m30s`. */
 function readLetterMark(
@@ -58,16 +39,13 @@ export function readMark(
   tokens: readonly Token[],
   index: number,
 ): Mark | undefined {
-  const token = tokens[index];
-  if (!token || token.type === 'number') {
+  if (index < 0 || index >= tokens.length) {
     return undefined;
   }
-  if (token.type === 'symbol') {
-    return MARKS.get(token.text);
-  }
-  return token.text.length === 1
+  const {type, text, mark} = tokens[index];
+  return type === 'word' && text.length === 1
     ? readLetterMark(tokens, index)
-    : MARKS.get(token.text.toLowerCase());
+    : mark;
 }
 
 function isDecimalMark(token: Token | undefined): boolean {

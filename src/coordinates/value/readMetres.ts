@@ -1,10 +1,12 @@
 import {countIntegerDigits, isInteger} from './numeral';
 import type {Numeral} from './numeral';
-import type {Token} from './tokenize';
+import type {Token} from './token';
 
 /** Gauss-Krüger eastings with a zone prefix, the longest values, have 8 digits. */
 const MAX_GRID_VALUE_M = 1e8;
 const PLAIN_PATTERN = /^(\d+)(?:[.,](\d+))?$/;
+/** Finer than a tenth of a millimetre: such a number is in degrees. */
+const DEGREES_PATTERN = /^\d{1,3}[.,]\d{5}/;
 const GROUPED_PATTERNS = [
   // Millions: 8.868.396,331 and 9 302,304.065
   /^(\d{1,2}(?: \d{3}[ .,]|\.\d{3}\.|,\d{3},)\d{3})(?:[.,](\d+))?$/,
@@ -43,6 +45,9 @@ function createMetres(
  * Groups of thousands may be separated by spaces or apostrophes.
  */
 export function readMetres(tokens: readonly Token[], start: number): Numeral[] {
+  if (DEGREES_PATTERN.test(tokens[start].text)) {
+    return [];
+  }
   const readings: Numeral[] = [];
   let text = tokens[start].text;
   let reading = createMetres(text, start, start + 1);

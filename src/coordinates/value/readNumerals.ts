@@ -2,7 +2,7 @@ import type {Numeral} from './numeral';
 import {readMark, readMarkedAngles} from './readMarkedAngles';
 import {readMetres} from './readMetres';
 import {readUnmarkedAngles} from './readUnmarkedAngles';
-import type {Token} from './tokenize';
+import type {Token} from './token';
 
 /** Returns every reading that begins at the number token at `start`. */
 export function readNumerals(
@@ -13,8 +13,11 @@ export function readNumerals(
   if (readMark(tokens, start + 1) === 'degree') {
     return markedAngles;
   }
-  const unmarkedReadings = readUnmarkedAngles(tokens, start)
-    .concat(readMetres(tokens, start))
-    .filter(numeral => !readMark(tokens, numeral.end));
-  return markedAngles.concat(unmarkedReadings);
+  return [
+    ...markedAngles,
+    ...readUnmarkedAngles(tokens, start),
+    ...readMetres(tokens, start),
+  ].filter(
+    ({notation, end}) => notation === 'marked' || !readMark(tokens, end),
+  );
 }

@@ -1,7 +1,7 @@
 import {countIntegerDigits, createAngle, isInteger} from './numeral';
 import type {Numeral} from './numeral';
 import {readMark} from './readMarkedAngles';
-import type {Token} from './tokenize';
+import type {Token} from './token';
 
 const DECIMAL_PATTERN = /^\d{1,3}(?:[.,]\d+)?$/;
 const DOTTED_PATTERN = /^(\d{1,3})\.(\d\d?)\.(\d\d?(?:[.,]\d+)?)$/;

@@ -1,30 +1,20 @@
 import {findAxisWord} from './axisWords';
-import type {AxisWord} from './axisWords';
 import {normalizeText} from './normalizeText';
+import {isDigit} from './numeral';
 import {splitRunOnWord} from './splitRunOnWord';
-
-export interface Token {
-  type: 'number' | 'word' | 'symbol';
-  text: string;
-  /** What separates the token from the previous one. */
-  gap: 'none' | 'space' | 'cell';
-  cellIndex: number;
-  axisWord: AxisWord | undefined;
-}
+import {createToken} from './token';
+import type {Token} from './token';
 
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏ';
-const NUMBER = /\d+(?:[.,]\d+)*/;
-const WORD_PATTERNS = [
+const NUMBER_PATTERN = /\d+(?:[.,]\d+)*/y;
+const WORD_FORMS = [
   // "Nº 1" holds no hemisphere and no degree mark.
   '[Nn]\\.?°',
   `(?:[NZ]\\. ?[Bb][Rr]?|[NSEWO]\\. ?[Ll]|L\\. ?[USNW]|B\\.[TB]|[nz]\\.br?|[wo]\\.l)(?![${LETTER}])`,
   `[${LETTER}]+`,
   '[北南][纬緯]|[东東西][经經]|[纬緯经經]度|[纵横北东]坐标|[\u4e00-\u9fffφλ]',
 ];
-const TOKEN_PATTERN = new RegExp(
-  `(${NUMBER.source})|(${WORD_PATTERNS.join('|')})|\\S`,
-  'g',
-);
+const WORD_PATTERN = new RegExp(WORD_FORMS.join('|'), 'y');
 
 const RUN_ON_PATTERN = /[a-z][A-Z]|^.{9}/;
 
@@ -36,11 +26,31 @@ const COMMA_NUMBER_PATTERNS = [
   /^\d{1,3}\.\d\d\.\d\d,\d+$/,
 ];
 
-function splitNumber(text: string): string[] {
-  const isOneNumber =
+function appendNumberTokens(
+  tokens: Token[],
+  text: string,
+  gap: Token['gap'],
+  cellIndex: number,
+) {
+  if (
     !text.includes(',') ||
-    COMMA_NUMBER_PATTERNS.some(pattern => pattern.test(text));
-  return isOneNumber ? [text] : text.split(/(,)/);
+    COMMA_NUMBER_PATTERNS.some(pattern => pattern.test(text))
+  ) {
+    tokens.push(createToken('number', text, gap, cellIndex));
+    return;
+  }
+  text
+    .split(/(,)/)
+    .forEach((part, index) =>
+      tokens.push(
+        createToken(
+          part === ',' ? 'symbol' : 'number',
+          part,
+          index === 0 ? gap : 'none',
+          cellIndex,
+        ),
+      ),
+    );
 }
 
 function appendWordTokens(
@@ -49,24 +59,30 @@ function appendWordTokens(
   gap: Token['gap'],
   cellIndex: number,
 ) {
+  const token = createToken('word', text, gap, cellIndex);
   const followsMark =
-    gap !== 'cell' && `°'"`.includes(tokens[tokens.length - 1].text);
-  // Straight after an angle, L is the Portuguese leste.
-  const axisWord = findAxisWord(followsMark && text === 'L' ? 'leste' : text);
-  const followsAngle = followsMark && gap === 'none';
-  if (axisWord || !(followsAngle || RUN_ON_PATTERN.test(text))) {
-    tokens.push({type: 'word', text, gap, cellIndex, axisWord});
-    return;
+    gap !== 'cell' && tokens[tokens.length - 1].mark !== undefined;
+  const followsAngle =
+    followsMark && gap === 'none' && tokens.at(-2)?.type === 'number';
+  if (followsMark && text === 'L') {
+    // Straight after an angle, L is the Portuguese leste.
+    tokens.push({...token, axisWord: findAxisWord('leste')});
+  } else if (token.axisWord || !(followsAngle || RUN_ON_PATTERN.test(text))) {
+    tokens.push(token);
+  } else {
+    splitRunOnWord(text, followsAngle).forEach((word, index) =>
+      tokens.push(
+        createToken('word', word, index === 0 ? gap : 'space', cellIndex),
+      ),
+    );
   }
-  splitRunOnWord(text, followsAngle).forEach((word, index) =>
-    tokens.push({
-      type: 'word',
-      text: word,
-      gap: index === 0 ? gap : 'space',
-      cellIndex,
-      axisWord: findAxisWord(word),
-    }),
-  );
+}
+
+function matchAt(stickyPattern: RegExp, text: string, index: number): string {
+  stickyPattern.lastIndex = index;
+  return stickyPattern.test(text)
+    ? text.slice(index, stickyPattern.lastIndex)
+    : '';
 }
 
 function appendCellTokens(
@@ -74,25 +90,32 @@ function appendCellTokens(
   cellText: string,
   cellIndex: number,
 ) {
-  const normalizedText = normalizeText(cellText);
-  let previousEnd = -1;
-  let match;
-  while ((match = TOKEN_PATTERN.exec(normalizedText))) {
-    const text = match[0];
-    const innerGap = match.index === previousEnd ? 'none' : 'space';
-    let gap: Token['gap'] = previousEnd < 0 ? 'cell' : innerGap;
-    previousEnd = match.index + text.length;
-    if (match[1]) {
-      for (const part of splitNumber(text)) {
-        const type = part === ',' ? 'symbol' : 'number';
-        tokens.push({type, text: part, gap, cellIndex, axisWord: undefined});
-        gap = 'none';
-      }
-    } else if (match[2]) {
-      appendWordTokens(tokens, text, gap, cellIndex);
-    } else {
-      tokens.push({type: 'symbol', text, gap, cellIndex, axisWord: undefined});
+  const text = normalizeText(cellText);
+  let gap: Token['gap'] = 'cell';
+  let index = 0;
+  while (index < text.length) {
+    const character = text[index];
+    if (character <= ' ') {
+      gap = gap === 'cell' ? 'cell' : 'space';
+      index++;
+      continue;
     }
+    const number = isDigit(text.charCodeAt(index))
+      ? matchAt(NUMBER_PATTERN, text, index)
+      : '';
+    const word =
+      character >= 'A' && character !== '°'
+        ? matchAt(WORD_PATTERN, text, index)
+        : '';
+    if (number) {
+      appendNumberTokens(tokens, number, gap, cellIndex);
+    } else if (word) {
+      appendWordTokens(tokens, word, gap, cellIndex);
+    } else {
+      tokens.push(createToken('symbol', character, gap, cellIndex));
+    }
+    index += (number || word || character).length;
+    gap = 'none';
   }
 }
 
