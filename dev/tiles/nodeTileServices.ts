@@ -1,3 +1,4 @@
+import {writeFileSync} from 'node:fs';
 import {mkdir, writeFile} from 'node:fs/promises';
 import {get} from 'node:http';
 import type {IncomingMessage} from 'node:http';
@@ -17,7 +18,8 @@ function createNodeTileSource(rootDirectory: string): TileSource {
         ).then(readResponse),
         mkdir(dirname(targetPath), {recursive: true}),
       ]);
-      await writeFile(targetPath, response.body);
+      // Synchronous, as the phone's library writes on the thread that receives.
+      writeFileSync(targetPath, response.body);
       return response;
     },
   };

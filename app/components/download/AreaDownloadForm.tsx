@@ -69,7 +69,7 @@ export function AreaDownloadForm({viewport, providerMaxZoom}: Props) {
       {summary.phase === 'idle' && (
         <Button
           label={t('download.start')}
-          isDisabled={isTooLarge || !isOnline || repair.isChecking}
+          isDisabled={isTooLarge || !isOnline}
           isBusy={start.isRunning}
           onPress={start.run}
         />

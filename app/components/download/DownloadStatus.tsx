@@ -58,17 +58,16 @@ export function DownloadStatus({summary, repair}: Props) {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const {phase} = summary;
+  const isUnconfirmed = repair.isChecking && phase === 'complete';
 
-  if (repair.isChecking) {
-    return (
-      <AppText variant="detail" color="secondaryText">
-        {t('download.checking')}
-      </AppText>
-    );
-  }
   return (
     <>
-      {phase !== 'idle' && <DownloadProgress {...summary} />}
+      {repair.isChecking && (
+        <AppText variant="detail" color="secondaryText">
+          {t('download.checking')}
+        </AppText>
+      )}
+      {phase !== 'idle' && !isUnconfirmed && <DownloadProgress {...summary} />}
       {phase === 'failed' && <FailureBanner {...summary} />}
       {phase === 'downloading' && repair.staleIds.length > 0 && (
         <Banner tone="warning" message={t('download.stale')} />
