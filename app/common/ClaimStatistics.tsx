@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Claim} from '../../src/claims/claim';
 import {layout} from '../styles/layout';
+import {spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Row} from './Row';
 import {useFormatters} from './useFormatters';
@@ -62,5 +63,5 @@ export function ClaimStatistics({
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'flex-start'},
+  row: {alignItems: 'flex-start', columnGap: spacing.lg},
 });

@@ -5,12 +5,15 @@ import {MIN_TOUCH_SIZE, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
+import {Row} from './Row';
 import {Touchable} from './Touchable';
 
 interface Props {
   icon: IconName;
   title: string;
   detail?: string;
+  /** Shown beneath the text. */
+  tag?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -23,6 +26,7 @@ export function ListRow({
   icon,
   title,
   detail,
+  tag,
   accessory,
   onPress,
   isDestructive,
@@ -43,6 +47,7 @@ export function ListRow({
             {detail}
           </AppText>
         )}
+        {tag && <Row>{tag}</Row>}
       </View>
       {accessory ??
         (onPress && <Icon name="chevron-forward" size={18} color="border" />)}

@@ -33,7 +33,7 @@ export function Screen({title, isTab, headerActions, children}: Props) {
         <AppText
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.title}>
           {title}
         </AppText>
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   tabHeader: {paddingLeft: spacing.lg},
-  title: {flex: 1},
+  title: {flex: 1, marginVertical: spacing.xs},
   body: {flex: 1, backgroundColor: colors.canvas},
 });

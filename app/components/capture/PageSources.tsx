@@ -26,7 +26,7 @@ export function PageSources({onImport, children}: Props) {
   return (
     <>
       <Card style={styles.cameraCard}>
-        <PaperIllustration />
+        {!problem && <PaperIllustration />}
         <AppText variant="detail" color="secondaryText">
           {t('capture.tip')}
         </AppText>

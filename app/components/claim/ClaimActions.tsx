@@ -30,7 +30,7 @@ export function ClaimActions({claim, onOpenSheet}: Props) {
         <ListRow
           icon="cloud-download-outline"
           title={t('claim.download')}
-          accessory={<OfflineStatusTag claimId={claim.id} />}
+          tag={<OfflineStatusTag claimId={claim.id} />}
           onPress={() => onOpenSheet('download')}
         />
         <ClaimShareRows claim={claim} />

@@ -1,9 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Viewport} from '../../../src/map/types';
+import {selectIsOnline} from '../../../src/redux/deviceSlice';
 import {IconButton} from '../../common/IconButton';
+import {MapPill} from '../../common/MapPill';
 import {Row} from '../../common/Row';
 import type {LocationState} from '../../common/useLocation';
+import {useAppSelector} from '../../providers/storeHooks';
 import {MIN_TOUCH_SIZE} from '../../styles/theme';
 import {OfflineBadge} from '../download/OfflineBadge';
 import {GpsPill} from './GpsPill';
@@ -17,11 +20,15 @@ interface Props {
 
 export function MapHud({viewport, location, isTilted, onToggleTilt}: Props) {
   const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
   return (
     <Row style={styles.hud}>
       <Row canWrap style={styles.pills}>
         <OfflineBadge viewport={viewport} />
         <GpsPill {...location} />
+        {!isOnline && (
+          <MapPill icon="airplane-outline" label={t('map.noConnection')} />
+        )}
       </Row>
       <IconButton
         isFloating

@@ -29,18 +29,20 @@ export function RulerPanel({points, onChange}: Props) {
         <AppText variant="title" style={layout.grow}>
           {t('map.ruler.total', {distance: formatDistance(totalM)})}
         </AppText>
-        <Button
-          variant="text"
-          label={t('common.undo')}
-          isDisabled={isEmpty}
-          onPress={() => onChange(points.slice(0, -1))}
-        />
-        <Button
-          variant="text"
-          label={t('map.ruler.clear')}
-          isDisabled={isEmpty}
-          onPress={() => onChange([])}
-        />
+        <Row>
+          <Button
+            variant="text"
+            label={t('common.undo')}
+            isDisabled={isEmpty}
+            onPress={() => onChange(points.slice(0, -1))}
+          />
+          <Button
+            variant="text"
+            label={t('map.ruler.clear')}
+            isDisabled={isEmpty}
+            onPress={() => onChange([])}
+          />
+        </Row>
       </Row>
       {segmentsM.length === 0 && (
         <AppText variant="detail" color="secondaryText">

@@ -3,6 +3,7 @@ export const map = {
   download: 'Download this area',
   followUser: 'Follow me',
   fixedTrack: 'Fixed track',
+  noConnection: 'No connection: saved maps only',
   gps: {
     searching: 'Finding GPS…',
     accuracy: 'GPS ±{{distance}}',

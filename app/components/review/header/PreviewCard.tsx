@@ -20,9 +20,13 @@ export function PreviewCard({
   const selectedPoint = points.find(
     ({lat, lng}) => lat === selectedCorner?.lat && lng === selectedCorner.lng,
   );
+  // The loops of a self-crossing boundary cancel out, so its area is meaningless.
+  const hasArea =
+    areaM2 > 0 &&
+    !derivation.warnings.some(warning => warning.kind === 'crossing');
   const summaryParts = [
     countryCode ? formatCountry(countryCode) : t('review.atSea'),
-    ...(areaM2 > 0 ? [formatArea(areaM2)] : []),
+    ...(hasArea ? [formatArea(areaM2)] : []),
     t(`common.pointCount.${kind}`, {count: points.length}),
   ];
 

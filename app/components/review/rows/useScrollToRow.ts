@@ -2,8 +2,8 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import type {FlatList} from 'react-native';
 import type {CornerRow} from '../../../../src/coordinates';
 
-/** Gives the list time to render and measure the rows around a new offset. */
-const RETRY_DELAY_MS = 120;
+/** Gives the list time to measure an expanded row, or the rows around a new offset. */
+const LAYOUT_DELAY_MS = 120;
 
 /** Returns the list props that bring the requested row into view, rendered or not. */
 export function useScrollToRow(
@@ -23,9 +23,11 @@ export function useScrollToRow(
     scrollToIndex(rows.findIndex(row => row.id === rowId)),
   );
   useEffect(() => {
-    if (request) {
-      scrollToRow(request.rowId);
-    }
+    const timer = setTimeout(
+      () => request && scrollToRow(request.rowId),
+      LAYOUT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
   }, [request]);
 
   function onScrollToIndexFailed({
@@ -39,7 +41,7 @@ export function useScrollToRow(
       offset: index * averageItemLength,
       animated: false,
     });
-    setTimeout(() => scrollToIndex(index), RETRY_DELAY_MS);
+    setTimeout(() => scrollToIndex(index), LAYOUT_DELAY_MS);
   }
 
   return {ref, onScrollToIndexFailed};
