@@ -69,11 +69,13 @@ test('a download goes on during the grace period after a lock', async () => {
   expect(isDownloadAborted()).toBe(false);
 });
 
-test('unlocking within the grace period prevents the pause', async () => {
+test('unlocking within the grace period repeats the stalled requests', async () => {
   deviceMonitor.setForeground(false);
   deviceMonitor.setForeground(true);
+  device.resetServer();
   await jest.advanceTimersByTimeAsync(BACKGROUND_GRACE_PERIOD_MS);
-  expect(isDownloadAborted()).toBe(false);
+  await waitUntilIdle(store);
+  expect(getPackStates(store)).toEqual(['complete']);
 });
 
 test('a download pauses at the end of the grace period', async () => {

@@ -1,5 +1,5 @@
-import {writeFileSync} from 'node:fs';
-import {mkdir, writeFile} from 'node:fs/promises';
+import {mkdirSync, writeFileSync} from 'node:fs';
+import {writeFile} from 'node:fs/promises';
 import {get} from 'node:http';
 import type {IncomingMessage} from 'node:http';
 import {dirname, join} from 'node:path';
@@ -11,14 +11,12 @@ import {createStraightLineRouter} from './straightLineRouter';
 function createNodeTileSource(rootDirectory: string): TileSource {
   return {
     async download(url, path, signal) {
-      const targetPath = join(rootDirectory, path);
-      const [response] = await Promise.all([
-        new Promise<IncomingMessage>((resolve, reject) =>
-          get(url, {signal}, resolve).on('error', reject),
-        ).then(readResponse),
-        mkdir(dirname(targetPath), {recursive: true}),
-      ]);
+      const response = await new Promise<IncomingMessage>((resolve, reject) =>
+        get(url, {signal}, resolve).on('error', reject),
+      ).then(readResponse);
       // Synchronous, as the phone's library writes on the thread that receives.
+      const targetPath = join(rootDirectory, path);
+      mkdirSync(dirname(targetPath), {recursive: true});
       writeFileSync(targetPath, response.body);
       return response;
     },

@@ -34,6 +34,8 @@ const foregroundListener = addAppListener({
   async effect({payload: isForeground}, {dispatch, condition, extra: {tiles}}) {
     if (isForeground) {
       tiles.isSuspended = false;
+      // Restarts the run: requests that the system froze would count as failures.
+      tiles.downloadController?.abort();
       dispatch(processPackQueue());
       return;
     }
