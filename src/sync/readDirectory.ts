@@ -9,7 +9,7 @@ import type {IndexedFile, SkipReason} from './syncRecord';
 /** Several times the size of the largest claim. */
 const MAX_FILE_BYTES = 16 * 1024 * 1024;
 
-export interface FileReading {
+interface FileReading {
   file: IndexedFile;
   /** Absent if the file is unchanged or skipped. */
   claim?: SyncedClaim;

@@ -11,7 +11,7 @@ interface DuplicateClaim {
   match: 'points' | 'name';
 }
 
-export interface ImportPreview {
+interface ImportPreview {
   /** Each point that a warning names carries that warning's kind. */
   claim: QrClaim;
   warnings: Warning[];

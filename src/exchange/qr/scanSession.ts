@@ -7,7 +7,7 @@ import type {QrClaim} from '../types';
 import {computeQrChecksum, QR_FORMAT} from './qrFormat';
 import type {QrPart, QrPosition} from './qrFormat';
 
-export interface ScanSession {
+interface ScanSession {
   /** Distinct parts of one incomplete claim, in scan order. */
   parts: QrPart[];
   /** Why the latest code was rejected. */
