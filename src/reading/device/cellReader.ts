@@ -8,9 +8,8 @@ import {sortBy} from './math/statistics';
 import type {Recognize} from './recognition/recognizer';
 import {VIEWS} from './recognition/views';
 import type {View} from './recognition/views';
-import type {ColumnFormat} from './repair/columnFormat';
 import {judgeReadings} from './repair/verdict';
-import type {Verdict} from './repair/verdict';
+import type {CellContext, Verdict} from './repair/verdict';
 import type {Cell} from './table/cell';
 
 /** Reads the cells of one page. `line` holds the cells beside those being read. */
@@ -19,11 +18,7 @@ export interface CellReader {
   /** Reads the segments of one line, once, in a single inference. */
   readCells(segments: Segment[], line?: Cell[]): Promise<Cell[]>;
   /** Reads `cell` in further views for as long as it remains doubtful. */
-  confirmCell(
-    cell: Cell,
-    line: Cell[],
-    format: ColumnFormat | undefined,
-  ): Promise<Verdict>;
+  confirmCell(cell: Cell, line: Cell[], context: CellContext): Promise<Verdict>;
 }
 
 /**
@@ -66,9 +61,9 @@ export function createCellReader(
       }));
     },
 
-    async confirmCell(cell, line, format) {
+    async confirmCell(cell, line, context) {
       const readings = [cell.reading];
-      let verdict = judgeReadings(readings, format);
+      let verdict = judgeReadings(readings, context);
       while (verdict.isDoubtful && readings.length < VIEWS.length) {
         const [reading] = await recognizeInLine(
           [cell],
@@ -76,7 +71,7 @@ export function createCellReader(
           VIEWS[readings.length],
         );
         readings.push(reading);
-        verdict = judgeReadings(readings, format);
+        verdict = judgeReadings(readings, context);
       }
       return verdict;
     },

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type {TableReader} from '../tableReader';
-import {getDetectorSize} from './detection/detectText';
+import {getDetectorSize} from './detection/detectorInput';
 import {assertNotAborted, makeInterruptible} from './interruption';
 import {readPage} from './readPage';
 import {createAlphabet} from './recognition/frames';

@@ -1,23 +1,24 @@
+import {sampleCrop} from '../ink/crop';
+import type {PageSurface} from '../ink/crop';
+import {getCenterlinePoint} from '../layout/textBox';
 import type {TextBox} from '../layout/textBox';
-import {computeSum} from '../math/statistics';
-import {createRotation} from '../math/transform';
+import {computeMedian} from '../math/statistics';
+import {
+  composeTransforms,
+  createRotation,
+  createScaling,
+  createTranslation,
+} from '../math/transform';
 import type {Transform} from '../math/transform';
 import type {GrayImage, ImageSize, RunModel} from '../runtime';
-import {createGrayTensor} from '../tensor';
 import {convertToBox} from './componentBox';
 import {findComponents} from './components';
-import type {Component} from './components';
-
-/** The size that the detector was trained at. */
-const DETECTOR_SIDE_PX = 960;
-/** The detector's total stride: each input side must be a multiple of it. */
-const DETECTOR_STRIDE_PX = 32;
-
-/** Gray levels under ImageNet normalization, averaged over the channels. */
-const NORMALIZED_LEVELS = Float32Array.from(
-  {length: 256},
-  (_, level) => (level / 255 - 0.449) / 0.226,
-);
+import {
+  createDetectorInput,
+  DETECTOR_SIDE_PX,
+  getDetectorSize,
+} from './detectorInput';
+import {estimateTextAngleRad} from './textDirection';
 
 export interface PagePixels {
   image: GrayImage;
@@ -31,69 +32,103 @@ export interface Detection {
   imageToPage: Transform;
 }
 
-export function getDetectorSize({width, height}: ImageSize): ImageSize {
-  const scale = DETECTOR_SIDE_PX / Math.max(width, height);
-  const scaleSide = (sidePx: number) =>
-    DETECTOR_STRIDE_PX *
-    Math.max(1, Math.round((sidePx * scale) / DETECTOR_STRIDE_PX));
-  return {width: scaleSide(width), height: scaleSide(height)};
+/** Beyond this angle the detector joins neighbouring rows and loses short cells. */
+const MAX_SKEW_RAD = (8 * Math.PI) / 180;
+/** Text that it reports as thinner than this is detected again, enlarged. */
+const MIN_TEXT_HEIGHT_PX = 4.8;
+const SMALL_TEXT_ZOOM = 1.8;
+/** Around the text of the first pass, in thumbnail pixels, for what that pass missed. */
+const TEXT_AREA_MARGIN_PX = 100;
+
+function getScale(from: ImageSize, to: ImageSize) {
+  return {x: to.width / from.width, y: to.height / from.height};
 }
 
-function getTurnedSize({width, height}: ImageSize, isTurned: boolean) {
-  return isTurned ? {width: height, height: width} : {width, height};
+/** Detects the text of `input`, which shows an area of `pageSize` page pixels. */
+async function runPass(
+  input: GrayImage,
+  pageSize: ImageSize,
+  runDetector: RunModel,
+) {
+  const {data} = await runDetector(createDetectorInput(input));
+  const components = findComponents(data, input);
+  return {
+    boxes: components.map(component =>
+      convertToBox(component, getScale(input, pageSize)),
+    ),
+    angleRad: estimateTextAngleRad(components),
+  };
 }
 
-/** `isTurned` rotates the image a quarter turn counterclockwise. */
-function createInput(thumbnail: GrayImage, isTurned: boolean) {
-  const {data: pixels, bytesPerPixel} = thumbnail;
-  const {width, height} = getTurnedSize(thumbnail, isTurned);
-  const rowBytes = thumbnail.width * bytesPerPixel;
-  const step = isTurned ? rowBytes : bytesPerPixel;
-  return createGrayTensor({width, height}, plane => {
-    for (let y = 0; y < height; y++) {
-      let source = isTurned ? (height - 1 - y) * bytesPerPixel : y * rowBytes;
-      const rowEnd = (y + 1) * width;
-      for (let target = y * width; target < rowEnd; target++, source += step) {
-        plane[target] = NORMALIZED_LEVELS[pixels[source]];
-      }
-    }
-  });
+/** Returns the rectangle around `boxes` whose sides follow `angleRad`. */
+function findTextArea(boxes: TextBox[], angleRad: number, marginPx: number) {
+  const rotation = createRotation(angleRad);
+  const ends = boxes
+    .flatMap(box => [box.left, box.right].map(x => getCenterlinePoint(box, x)))
+    .map(rotation.apply);
+  const xs = ends.map(point => point.x);
+  const ys = ends.map(point => point.y);
+  const offset = {x: marginPx - Math.min(...xs), y: marginPx - Math.min(...ys)};
+  return {
+    width: Math.max(...xs) + offset.x + marginPx,
+    height: Math.max(...ys) + offset.y + marginPx,
+    imageToPage: composeTransforms(rotation, createTranslation(offset)),
+  };
 }
 
-/** Text is sideways when most of its area lies in tall, narrow components. */
-function isSideways(components: Component[]): boolean {
-  const votes = components.map(columns => {
-    const area = computeSum(columns.map(column => column.pixelCount));
-    return area * Math.log(area / columns.length ** 2);
-  });
-  return computeSum(votes) > 0;
+function sampleArea(
+  surface: PageSurface,
+  {width, height}: ImageSize,
+  scale: number,
+): GrayImage {
+  const box = {
+    left: 0,
+    right: width,
+    height,
+    centerline: [{x: 0, y: height / 2}],
+  };
+  return {
+    ...sampleCrop(surface, box, getDetectorSize({width, height}, scale)),
+    bytesPerPixel: 1,
+  };
 }
 
-/** Finds the page's text. The result may be upside down, but is not sideways. */
+/** Finds the page's text. The result is roughly level, but may be upside down. */
 export async function detectText(
   {image, thumbnail}: PagePixels,
   runDetector: RunModel,
 ): Promise<Detection> {
-  async function detectComponents(isTurned: boolean) {
-    const {data} = await runDetector(createInput(thumbnail, isTurned));
-    return findComponents(data, getTurnedSize(thumbnail, isTurned));
+  const {boxes, angleRad} = await runPass(thumbnail, image, runDetector);
+  const thumbnailScale = thumbnail.height / image.height;
+  const isSmall =
+    computeMedian(boxes.map(box => box.height)) * thumbnailScale <
+    MIN_TEXT_HEIGHT_PX;
+  if (!isSmall && Math.abs(angleRad) <= MAX_SKEW_RAD) {
+    return {boxes, imageToPage: createRotation(0)};
   }
 
-  const unturned = await detectComponents(false);
-  const isTurned = isSideways(unturned);
-  const components = isTurned ? await detectComponents(true) : unturned;
-  const pageSize = getTurnedSize(image, isTurned);
-  const mapSize = getTurnedSize(thumbnail, isTurned);
-  const scale = {
-    x: pageSize.width / mapSize.width,
-    y: pageSize.height / mapSize.height,
-  };
-  const quarterTurn: Transform = {
-    apply: ({x, y}) => ({x: y, y: image.width - x}),
-    invert: ({x, y}) => ({x: image.width - y, y: x}),
-  };
-  return {
-    boxes: components.map(component => convertToBox(component, scale)),
-    imageToPage: isTurned ? quarterTurn : createRotation(0),
-  };
+  const area = findTextArea(
+    boxes,
+    angleRad,
+    TEXT_AREA_MARGIN_PX / thumbnailScale,
+  );
+  const {imageToPage} = area;
+  const thumbnailToImage = createScaling(getScale(thumbnail, image));
+  const surface = isSmall
+    ? {image, imageToPage}
+    : {
+        image: thumbnail,
+        imageToPage: composeTransforms(thumbnailToImage, imageToPage),
+      };
+  // The detector's memory grows with the input's area, so that is capped.
+  const scale = Math.min(
+    thumbnailScale * (isSmall ? SMALL_TEXT_ZOOM : 1),
+    DETECTOR_SIDE_PX / Math.sqrt(area.width * area.height),
+  );
+  const secondPass = await runPass(
+    sampleArea(surface, area, scale),
+    area,
+    runDetector,
+  );
+  return {boxes: secondPass.boxes, imageToPage};
 }

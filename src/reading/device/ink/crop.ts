@@ -1,6 +1,5 @@
 import {getCenterlinePoint, getWidth} from '../layout/textBox';
 import type {TextBox} from '../layout/textBox';
-import {clampValue} from '../math/statistics';
 import type {Transform, Vector} from '../math/transform';
 import type {GrayImage, ImageSize} from '../runtime';
 import {sampleLine} from './sampleLine';
@@ -36,10 +35,7 @@ export function sampleCrop(
     const x = box.left + (getWidth(box) * (column + 0.5)) / size.width;
     const y = getCenterlinePoint(box, x).y + (side * box.height) / 2;
     const point = imageToPage.invert({x, y});
-    return {
-      x: clampValue(point.x - 0.5, 0, image.width - 2),
-      y: clampValue(point.y - 0.5, 0, image.height - 2),
-    };
+    return {x: point.x - 0.5, y: point.y - 0.5};
   }
 
   const {width, height} = size;

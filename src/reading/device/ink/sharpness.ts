@@ -1,8 +1,6 @@
 import {computeMedian, computeQuantile} from '../math/statistics';
 import type {Segment} from './segments';
 
-/** Strokes whose edges are this wide, in digit heights, run into each other. */
-const MAX_SHARP_EDGE_WIDTH = 0.2;
 /** Selects the steepest edges, without depending on a single noisy pixel. */
 const EDGE_QUANTILE = 0.95;
 const SAMPLE_STEP_PX = 3;
@@ -10,7 +8,7 @@ const MAX_SAMPLE_WIDTH_PX = 120;
 const MAX_SEGMENT_COUNT = 24;
 
 /** Returns the distance over which paper turns into ink, in digit heights. */
-export function measureEdgeWidth({ink, band, left, right}: Segment): number {
+function measureEdgeWidth({ink, band, left, right}: Segment): number {
   const {data, width, strokeLevel} = ink;
   const end = Math.min(right - 1, left + MAX_SAMPLE_WIDTH_PX);
   const slopes = [1];
@@ -23,8 +21,9 @@ export function measureEdgeWidth({ink, band, left, right}: Segment): number {
   return edgeWidthPx / (band.bottom - band.top);
 }
 
-export function isTextBlurred(segments: Segment[]): boolean {
+/** Returns the median width of the strokes' edges, in digit heights; NaN with no text. */
+export function measureBlur(segments: Segment[]): number {
   const step = Math.ceil(segments.length / MAX_SEGMENT_COUNT);
   const samples = segments.filter((_, index) => index % step === 0);
-  return computeMedian(samples.map(measureEdgeWidth)) > MAX_SHARP_EDGE_WIDTH;
+  return computeMedian(samples.map(measureEdgeWidth));
 }

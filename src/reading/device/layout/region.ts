@@ -4,9 +4,9 @@ import type {Transform} from '../math/transform';
 import {getCenterlinePoint} from './textBox';
 import type {TextBox} from './textBox';
 
-/** Paper shown around the text, in text heights. */
-const HORIZONTAL_MARGIN_HEIGHTS = 1;
-const VERTICAL_MARGIN_HEIGHTS = 0.6;
+// In text heights: room for descenders, and for a faint sign that was not read.
+const HORIZONTAL_MARGIN_HEIGHTS = 0.5;
+const VERTICAL_MARGIN_HEIGHTS = 0.25;
 
 /** Returns the rectangle on the image that holds all of `box`, even if it is curved. */
 export function computeRegion(

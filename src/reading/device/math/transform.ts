@@ -19,6 +19,20 @@ export function createRotation(angleRad: number): Transform {
   };
 }
 
+export function createTranslation(offset: Vector): Transform {
+  return {
+    apply: ({x, y}) => ({x: x + offset.x, y: y + offset.y}),
+    invert: ({x, y}) => ({x: x - offset.x, y: y - offset.y}),
+  };
+}
+
+export function createScaling(scale: Vector): Transform {
+  return {
+    apply: ({x, y}) => ({x: x * scale.x, y: y * scale.y}),
+    invert: ({x, y}) => ({x: x / scale.x, y: y / scale.y}),
+  };
+}
+
 export function composeTransforms(
   first: Transform,
   second: Transform,

@@ -2,8 +2,12 @@ import {areLookalikes} from '../repair/lookalikes';
 import type {Frame} from './frames';
 import type {Glyph} from './greedyDecoder';
 
-/** Digits, signs, and words as short as the hemisphere letters N, LS or W.L. */
-const SIGNIFICANT_PATTERN = /\d|(?<![A-Za-z])[A-Z]{1,2}(?![A-Za-z])/g;
+/** The letters of words as short as the hemispheres N, LS and W.L. */
+const ABBREVIATION_PATTERN =
+  /(?<![A-Za-z])[A-Za-z](?![A-Za-z]{2})|(?<![A-Za-z]{2})[A-Z](?![A-Za-z])/g;
+const HEMISPHERE_LETTER_PATTERN = /[BENOSTUWZ]/;
+/** Degree marks and letters inside a word, which are no digits whatever they resemble. */
+const NON_DIGIT_PATTERN = /°|(?<=[A-Za-z])[A-Za-zà-ü](?=[A-Za-z])/g;
 
 /** Returns the probability that `glyph` occurs at its frame or an adjacent one. */
 function computePresence(frames: Frame[], {char, frameIndex}: Glyph): number {
@@ -40,29 +44,39 @@ function findRivalProbability(frames: Frame[]): number {
   return rivalProbability;
 }
 
+function removeRivals(frames: Frame[], glyphs: Glyph[]): Frame[] {
+  const indices = new Set(
+    glyphs.flatMap(({frameIndex}) => [
+      frameIndex - 1,
+      frameIndex,
+      frameIndex + 1,
+    ]),
+  );
+  return frames.map((frame, index) =>
+    indices.has(index) ? frame.slice(0, 1) : frame,
+  );
+}
+
+/** Returns the probability that a letter names another hemisphere than was read. */
+function findHemisphereRivalProbability(frames: Frame[], glyph: Glyph): number {
+  const rival = frames[glyph.frameIndex].find(
+    ({char}) =>
+      HEMISPHERE_LETTER_PATTERN.test(char) && !areLookalikes(char, glyph.char),
+  );
+  return rival?.probability ?? 0;
+}
+
 /** Rates, from 0 to 1, the least certain character that can move a corner. */
 export function computeConfidence(frames: Frame[], glyphs: Glyph[]): number {
-  // A degree mark always has 0 as a rival, which says nothing of the digits.
-  const degreeFrames = new Set(
-    glyphs
-      .filter(({char}) => char === '°')
-      .flatMap(({frameIndex}) => [frameIndex - 1, frameIndex, frameIndex + 1]),
-  );
-  let confidence =
-    1 -
-    findRivalProbability(
-      frames.map((frame, index) =>
-        degreeFrames.has(index) ? frame.slice(0, 1) : frame,
-      ),
-    );
   const text = glyphs.map(glyph => glyph.char[0]).join('');
-  for (const match of text.matchAll(SIGNIFICANT_PATTERN)) {
-    for (const glyph of glyphs.slice(
-      match.index,
-      match.index + match[0].length,
-    )) {
-      confidence = Math.min(confidence, computePresence(frames, glyph));
-    }
-  }
-  return confidence;
+  const findGlyphs = (pattern: RegExp) =>
+    [...text.matchAll(pattern)].map(({index}) => glyphs[index]);
+  return Math.min(
+    1 -
+      findRivalProbability(removeRivals(frames, findGlyphs(NON_DIGIT_PATTERN))),
+    ...findGlyphs(/\d/g).map(glyph => computePresence(frames, glyph)),
+    ...findGlyphs(ABBREVIATION_PATTERN).map(
+      glyph => 1 - findHemisphereRivalProbability(frames, glyph),
+    ),
+  );
 }

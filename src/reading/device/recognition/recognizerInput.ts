@@ -48,7 +48,12 @@ function drawSlot(plane: Float32Array, planeWidth: number, slot: Slot): void {
   const [fromX, toX] = [left, right].map(
     x => convertToInkX(slot, x + 0.5) - 0.5,
   );
-  const source = {data: ink.data, width: ink.width, bytesPerPixel: 1};
+  const source = {
+    data: ink.data,
+    width: ink.width,
+    height: ink.height,
+    bytesPerPixel: 1,
+  };
   const values = createValueTable(ink.strokeLevel);
   const count = right - left;
   const levels = new Uint8Array(count);

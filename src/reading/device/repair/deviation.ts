@@ -9,10 +9,16 @@ function listDigitGroups(text: string): string[] {
 }
 
 function getSkeleton(shape: string): string {
-  return shape
-    .replace(/^9{1,3}[ .,'](?=999[ .,]999)/, '')
-    .replace(/9+/g, '9')
-    .replace(/ /g, '');
+  return shape.replace(/9+/g, '9').replace(/(?<![.,]) /g, '');
+}
+
+/** Northings on both sides of 1,000,000 m differ by a whole group of digits. */
+function crossesOneMillion(text: string, {shape}: ColumnFormat): boolean {
+  const ownShape = getShape(text);
+  return (
+    (/^1\D0/.test(text) && ownShape.slice(2) === shape) ||
+    (text.startsWith('9') && ownShape === shape.slice(2))
+  );
 }
 
 /** A spreadsheet prints 4.6650 as 4.665, so none of its decimals ends in 0. */
@@ -34,13 +40,13 @@ export function isPlausibleDeviation(
   format: ColumnFormat,
 ): boolean {
   if (getSkeleton(getShape(text)) !== getSkeleton(format.shape)) {
-    return false;
+    return crossesOneMillion(text, format);
   }
   const groups = [...text.matchAll(/[.,]?\d+/g)]
     .map(([group]) => group)
     .reverse();
   const expectedGroups = listDigitGroups(format.shape).reverse();
-  return groups.slice(0, expectedGroups.length).every((group, indexFromEnd) => {
+  return groups.every((group, indexFromEnd) => {
     const excess =
       group.replace(/\D/, '').length - expectedGroups[indexFromEnd].length;
     if (excess === 0) {
@@ -48,6 +54,13 @@ export function isPlausibleDeviation(
     }
     if (/^[.,]/.test(group)) {
       return excess < 0 && isTrimmedDecimal(text, format);
+    }
+    // A long number changes length only where it crosses a power of ten.
+    if (Math.max(group.length, group.length - excess) > 2) {
+      return (
+        (excess === -1 && group.startsWith('9')) ||
+        (excess === 1 && group.startsWith('10'))
+      );
     }
     const isZeroPadded = format.texts.some(other =>
       /^0\d/.test(listDigitGroups(other).reverse()[indexFromEnd] ?? ''),

@@ -11,6 +11,13 @@ export interface Verdict {
   isDoubtful: boolean;
 }
 
+/** What the rest of the page says about a cell. */
+export interface CellContext {
+  format?: ColumnFormat;
+  /** True when no single reading is to be trusted, however confident. */
+  needsConfirmation?: boolean;
+}
+
 interface Vote extends Reading {
   /** False for a reading that cannot be what is printed. */
   isPlausible: boolean;
@@ -18,8 +25,17 @@ interface Vote extends Reading {
   needsConfirmation: boolean;
 }
 
+export const SINGLE_READING_CONFIDENCE = 0.98;
 /** The mean confidence that confirms a value, by the number of readings that agree. */
-const MIN_CONFIDENCE_BY_VOTE_COUNT = [Infinity, 0.98, 0.9, 0.8];
+const MIN_CONFIDENCE_BY_VOTE_COUNT = [
+  Infinity,
+  SINGLE_READING_CONFIDENCE,
+  0.93,
+  0.85,
+];
+
+/** With no column to check it against, such a number is always read twice. */
+const COORDINATE_PATTERN = /\d°|\d{6}|(?<![\d.])\d+[.,]\d{4}/;
 
 /** Returns the characters that decide a cell's value, without spelling variants. */
 function getValueKey(text: string): string {
@@ -41,10 +57,11 @@ function hasMinoritySign(text: string, {texts}: ColumnFormat): boolean {
   return 2 * sameSignCount <= texts.length;
 }
 
-/** In a column with negative values, any mark before a number may be a faded minus. */
+/** A mark before a number may be a faded minus, unless it is the column's only one. */
 function hasAmbiguousSign(text: string, {texts}: ColumnFormat): boolean {
+  const markedTexts = texts.filter(other => /^[-.,:·~_=] ?\d/.test(other));
   return (
-    /^[^\dA-Za-z+-]+\d/.test(text) && texts.some(other => other.startsWith('-'))
+    /^[.,:·~_=] ?\d/.test(text) && markedTexts.some(other => other !== text)
   );
 }
 
@@ -56,7 +73,7 @@ function createVote(reading: Reading, format: ColumnFormat | undefined): Vote {
     return {
       ...reading,
       isPlausible: isReadable,
-      needsConfirmation: reading.hasUnreadInk && /\d/.test(text),
+      needsConfirmation: reading.hasUnreadInk || COORDINATE_PATTERN.test(text),
     };
   }
   return {
@@ -84,7 +101,7 @@ function sumConfidence(votes: Vote[]): number {
  */
 export function judgeReadings(
   readings: Reading[],
-  format: ColumnFormat | undefined,
+  {format, needsConfirmation = false}: CellContext,
 ): Verdict {
   const votes = sortBy(
     readings.map(reading => createVote(reading, format)),
@@ -102,7 +119,8 @@ export function judgeReadings(
     return {text: votes[0].text, isDoubtful: true};
   }
   const isUnconfirmed =
-    winners.length === 1 && (winners[0].needsConfirmation || votes.length > 1);
+    winners.length === 1 &&
+    (needsConfirmation || winners[0].needsConfirmation || votes.length > 1);
   const isConfident =
     sumConfidence(winners) / winners.length >=
     MIN_CONFIDENCE_BY_VOTE_COUNT[winners.length];

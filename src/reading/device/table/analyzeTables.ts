@@ -1,6 +1,7 @@
 import type {CellReader} from '../cellReader';
 import {inferColumnFormat} from '../repair/columnFormat';
 import type {ColumnFormat} from '../repair/columnFormat';
+import {isNumeric} from './cell';
 import type {Cell, Line} from './cell';
 import {findTables, isInColumn} from './findTables';
 import type {Table} from './findTables';
@@ -9,33 +10,66 @@ import {recoverCells} from './recoverCells';
 export interface TableAnalysis {
   /** The page's lines, with the cells and rows that the detector missed. */
   lines: Line[];
-  /** Has a key for each cell that fills one column of a table. */
+  /** Has a key for each cell that lies in a column of a table. */
   formats: Map<Cell, ColumnFormat | undefined>;
+  /** The rows that have no ink where the other rows have a number. */
+  incompleteRows: Set<Line>;
 }
 
-/** Lists, for each column, the cells that lie in that column and no other. */
-function listColumnCells({rows, columns}: Table): Cell[][] {
-  const cells = rows
-    .flat()
-    .filter(
-      cell => columns.filter(column => isInColumn(cell, column)).length === 1,
+/** A column is expected in every row if this share of the rows has a number in it. */
+const MIN_REQUIRED_COLUMN_SHARE = 0.7;
+/** More are empty in the last line of two tables that stand side by side. */
+const MAX_LOST_CELL_COUNT = 2;
+
+function assignFormats(
+  {rows, columns}: Table,
+  formats: TableAnalysis['formats'],
+): void {
+  for (const column of columns) {
+    const cells = rows.flat().filter(cell => isInColumn(cell, column));
+    const format = inferColumnFormat(cells.map(cell => cell.reading.text));
+    // A cell that spans two columns has the format of neither.
+    cells.forEach(cell =>
+      formats.set(cell, formats.has(cell) ? undefined : format),
     );
-  return columns.map(column => cells.filter(cell => isInColumn(cell, column)));
+  }
+}
+
+/** The first column is exempt, since a closing row often has no label. */
+function findIncompleteRows({rows, columns}: Table): Line[] {
+  const requiredColumns = columns.slice(1).filter(column => {
+    const filledRows = rows.filter(row =>
+      row.some(cell => isNumeric(cell) && isInColumn(cell, column)),
+    );
+    return filledRows.length >= MIN_REQUIRED_COLUMN_SHARE * rows.length;
+  });
+  return rows.filter(row => {
+    const lostColumns = requiredColumns.filter(
+      column => !row.some(cell => isInColumn(cell, column)),
+    );
+    return lostColumns.length > 0 && lostColumns.length <= MAX_LOST_CELL_COUNT;
+  });
 }
 
 export async function analyzeTables(
   detectedLines: Line[],
   reader: CellReader,
 ): Promise<TableAnalysis> {
-  const formats: TableAnalysis['formats'] = new Map();
-  let lines = detectedLines;
-  for (const table of findTables(detectedLines)) {
-    const recovered = await recoverCells(lines, table, reader);
-    lines = recovered.lines;
-    for (const cells of listColumnCells({...table, rows: recovered.rows})) {
-      const format = inferColumnFormat(cells.map(cell => cell.reading.text));
-      cells.forEach(cell => formats.set(cell, format));
-    }
+  const analysis: TableAnalysis = {
+    lines: detectedLines,
+    formats: new Map(),
+    incompleteRows: new Set(),
+  };
+  for (const detectedTable of findTables(detectedLines)) {
+    const {lines, rows} = await recoverCells(
+      analysis.lines,
+      detectedTable,
+      reader,
+    );
+    const table = {...detectedTable, rows};
+    analysis.lines = lines;
+    assignFormats(table, analysis.formats);
+    findIncompleteRows(table).forEach(row => analysis.incompleteRows.add(row));
   }
-  return {lines, formats};
+  return analysis;
 }

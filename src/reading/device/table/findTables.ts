@@ -1,7 +1,7 @@
 import {getWidth, measureOverlap} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
 import {computeSum, sortBy} from '../math/statistics';
-import {countDigits, isNumeric} from './cell';
+import {countDigits, getLineY, isNumeric} from './cell';
 import type {Cell, Line} from './cell';
 
 export interface Table {
@@ -16,6 +16,8 @@ const MIN_ROW_DIGIT_COUNT = 4;
 const MIN_ROW_COUNT = 2;
 /** A column has ink in this share of the rows, even if the detector lost many. */
 const MIN_COLUMN_COVERAGE = 0.3;
+/** Two lines of the tightest print, in digit heights. */
+const MIN_DOUBLE_PITCH_HEIGHTS = 3.2;
 const MIN_WORD_LEGIBILITY = 0.8;
 
 export function isDataLine(line: Line): boolean {
@@ -34,7 +36,7 @@ export function isWord(cell: Cell): boolean {
 }
 
 /** Returns the stretches of the x axis that enough rows cover. */
-export function findColumns(rows: Line[]): Span[] {
+function findColumns(rows: Line[]): Span[] {
   const minDepth = Math.max(
     MIN_ROW_COUNT,
     Math.ceil(MIN_COLUMN_COVERAGE * rows.length),
@@ -62,15 +64,29 @@ export function isInColumn({box}: Cell, column: Span): boolean {
   );
 }
 
+/** Words between two rows that leave no room for a line belong to a stamp. */
+function hasRoomBetween(upper: Line, lower: Line): boolean {
+  return (
+    getLineY(lower) - getLineY(upper) >
+    MIN_DOUBLE_PITCH_HEIGHTS * upper[0].box.height
+  );
+}
+
 /** Finds each run of numeric lines that no heading or prose interrupts. */
 export function findTables(lines: Line[]): Table[] {
-  const runs: Line[][] = [[]];
+  const runs: Line[][] = [];
+  let isAfterWords = false;
   for (const line of lines) {
-    if (isDataLine(line)) {
-      runs[runs.length - 1].push(line);
-    } else if (line.some(isWord)) {
+    if (!isDataLine(line)) {
+      isAfterWords ||= line.some(isWord);
+      continue;
+    }
+    const previous = runs.at(-1)?.at(-1);
+    if (!previous || (isAfterWords && hasRoomBetween(previous, line))) {
       runs.push([]);
     }
+    runs[runs.length - 1].push(line);
+    isAfterWords = false;
   }
   return runs
     .map(rows => ({rows, columns: findColumns(rows)}))

@@ -67,7 +67,7 @@ async function completeRow(
 }
 
 /** True for a line that has no words, and ink where the table's numbers are. */
-export function isDamagedRow(line: Cell[], {rows, columns}: Table): boolean {
+function isDamagedRow(line: Cell[], {rows, columns}: Table): boolean {
   const numericColumns = columns.filter(column =>
     rows.some(row =>
       row.some(cell => isNumeric(cell) && isInColumn(cell, column)),
