@@ -18,11 +18,9 @@ test('getUri resolves a relative path in permanent storage', async () => {
   );
 });
 
-test('importFile copies into a parent directory that is excluded from backups', async () => {
+test('importFile creates the parent directory and copies into it', async () => {
   await phoneFileStore.importFile('file:///app/tmp/b.jpg', 'photos/a.jpg');
-  expect(mkdir).toHaveBeenCalledWith('/app/documents/photos', {
-    NSURLIsExcludedFromBackupKey: true,
-  });
+  expect(mkdir).toHaveBeenCalledWith('/app/documents/photos');
   expect(copyFile).toHaveBeenCalledWith(
     'file:///app/tmp/b.jpg',
     '/app/documents/photos/a.jpg',

@@ -28,9 +28,7 @@ async function deletePath(path: string): Promise<void> {
 /** Creates the parent of `path`, and frees `path` because iOS never overwrites. */
 async function prepareTarget(path: string): Promise<string> {
   const target = resolvePath(path);
-  await mkdir(target.slice(0, target.lastIndexOf('/')), {
-    NSURLIsExcludedFromBackupKey: true,
-  });
+  await mkdir(target.slice(0, target.lastIndexOf('/')));
   await deletePath(path);
   return target;
 }

@@ -1,19 +1,14 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!--
-  Nothing is backed up or transferred: tiles/, photos and records are all in the "file" domain.
-  From Android 12, allowBackup="false" alone still permits device transfer. See docs/privacy.md.
+  Android 12 and later. Whatever is not included, such as tiles/, is excluded. Photos stay out of
+  the cloud backup, because Android backs up nothing of an app that exceeds 25 MB.
 -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="database" path="." />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="database" path="." />
+        <include domain="file" path="photos" />
     </device-transfer>
 </data-extraction-rules>
