@@ -5,11 +5,9 @@ import {createGrayTensor} from '../tensor';
 export const DETECTOR_SIDE_PX = 960;
 /** The detector's total stride: each input side must be a multiple of it. */
 const DETECTOR_STRIDE_PX = 32;
-/** Gray levels under ImageNet normalization, averaged over the channels. */
-const NORMALIZED_LEVELS = Float32Array.from(
-  {length: 256},
-  (_, level) => (level / 255 - 0.449) / 0.226,
-);
+// ImageNet's statistics, averaged over the channels, in gray levels.
+const MEAN_LEVEL = 114;
+const LEVEL_DEVIATION = 57.6;
 
 /** Returns the valid input size that is nearest to `size` times `scale`. */
 export function getDetectorSize(
@@ -26,9 +24,8 @@ function normalizePixels(
   {data, bytesPerPixel}: GrayImage,
   plane: Float32Array,
 ): void {
-  const values = NORMALIZED_LEVELS;
   for (let index = 0, count = plane.length; index < count; index++) {
-    plane[index] = values[data[index * bytesPerPixel]];
+    plane[index] = (data[index * bytesPerPixel] - MEAN_LEVEL) / LEVEL_DEVIATION;
   }
 }
 

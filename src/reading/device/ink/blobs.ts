@@ -1,4 +1,6 @@
+import {getWidth} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
+import {getHeight} from './inkMap';
 import type {Band, InkMap} from './inkMap';
 
 /** `tall` is one or more digits or letters; `raised` is a mark such as ° or '. */
@@ -11,7 +13,8 @@ export interface InkBlob extends Span, Band {
 
 /** As a share of the stroke level. Low enough for a hairline or a faded minus. */
 const INK_LEVEL = 0.33;
-const MIN_COLUMN_PIXEL_COUNT = 2;
+/** A smaller bounding box, in pixels, is noise. */
+const MIN_BLOB_AREA = 4;
 
 // Lengths in band heights; positions from 0 at the band's top to 1 at its bottom.
 const MAX_MARK_BOTTOM = 0.74;
@@ -37,14 +40,14 @@ function findColumnExtent(
   while (bottom > top && data[(bottom - 1) * width + x] < minLevel) {
     bottom--;
   }
-  return bottom - top >= MIN_COLUMN_PIXEL_COUNT ? {top, bottom} : undefined;
+  return bottom > top ? {top, bottom} : undefined;
 }
 
 function classifyBlob(bounds: Span & Band, band: Band): BlobKind {
-  const bandHeight = band.bottom - band.top;
+  const bandHeight = getHeight(band);
   const top = (bounds.top - band.top) / bandHeight;
   const bottom = (bounds.bottom - band.top) / bandHeight;
-  const width = (bounds.right - bounds.left) / bandHeight;
+  const width = getWidth(bounds) / bandHeight;
   const height = bottom - top;
   if (top <= MAX_RAISED_TOP && bottom <= MAX_MARK_BOTTOM) {
     return height >= MIN_RAISED_HEIGHT ? 'raised' : 'dot';
@@ -71,5 +74,7 @@ export function findBlobs(ink: InkMap, band: Band): InkBlob[] {
       runs.push({left: x, right: x + 1, ...extent});
     }
   }
-  return runs.map(run => ({...run, kind: classifyBlob(run, band)}));
+  return runs
+    .filter(run => getWidth(run) * getHeight(run) >= MIN_BLOB_AREA)
+    .map(run => ({...run, kind: classifyBlob(run, band)}));
 }

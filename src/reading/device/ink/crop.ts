@@ -16,7 +16,7 @@ export interface Crop extends ImageSize {
 }
 
 /** The warp is evaluated once in this many columns, and is linear in between. */
-const TILE_WIDTH_PX = 64;
+const TILE_WIDTH_PX = 128;
 
 function interpolatePoints(from: Vector, to: Vector, weight: number): Vector {
   return {

@@ -1,5 +1,6 @@
 import {getHeight} from '../ink/inkMap';
 import {joinGlyphs} from './greedyDecoder';
+import type {Glyph} from './greedyDecoder';
 import type {LabeledBlob} from './inkEvidence';
 
 /** What the recognizer reads a degree mark as, when it ignores its size. */
@@ -17,6 +18,18 @@ const CONTEXT_BLOB_COUNT = 12;
 
 function joinBlobs(blobs: LabeledBlob[]): string {
   return joinGlyphs(blobs.flatMap(blob => blob.glyphs));
+}
+
+function followsDegrees(blobs: LabeledBlob[], index: number): boolean {
+  return DEGREES_PATTERN.test(
+    joinBlobs(blobs.slice(Math.max(0, index - CONTEXT_BLOB_COUNT), index)),
+  );
+}
+
+function precedesMinutes(blobs: LabeledBlob[], index: number): boolean {
+  return MINUTES_PATTERN.test(
+    joinBlobs(blobs.slice(index + 1, index + CONTEXT_BLOB_COUNT)),
+  );
 }
 
 function isDegreeMark(blobs: LabeledBlob[], index: number): boolean {
@@ -40,21 +53,43 @@ function isDegreeMark(blobs: LabeledBlob[], index: number): boolean {
   ) {
     return false;
   }
-  const before = joinBlobs(blobs.slice(0, index).slice(-CONTEXT_BLOB_COUNT));
-  const after = joinBlobs(blobs.slice(index + 1, index + CONTEXT_BLOB_COUNT));
-  const maxHeight = MINUTES_PATTERN.test(after)
+  const maxHeight = precedesMinutes(blobs, index)
     ? MAX_RING_HEIGHT_BEFORE_MINUTES
     : MAX_RING_HEIGHT;
   return (
-    DEGREES_PATTERN.test(before) &&
+    followsDegrees(blobs, index) &&
     getHeight(ring) <= maxHeight * getHeight(digit)
   );
 }
 
-/** Turns each small, raised ring that was read as a digit back into a degree mark. */
+/** Returns the degree mark for a raised blob, between degrees and minutes, that gave no character. */
+function findSkippedMark(
+  blobs: LabeledBlob[],
+  index: number,
+): Glyph | undefined {
+  const previous = blobs[index - 1]?.glyphs.at(-1);
+  const next = blobs[index + 1]?.glyphs[0];
+  if (
+    blobs[index].kind !== 'raised' ||
+    blobs[index].glyphs.length > 0 ||
+    !previous ||
+    !next
+  ) {
+    return undefined;
+  }
+  const frameIndex = Math.round((previous.frameIndex + next.frameIndex) / 2);
+  return followsDegrees(blobs, index) && precedesMinutes(blobs, index)
+    ? {...previous, char: '°', frameIndex}
+    : undefined;
+}
+
+/** Restores each degree mark that the recognizer read as a digit, or skipped. */
 export function restoreDegreeMarks(blobs: LabeledBlob[]): void {
   blobs.forEach((blob, index) => {
-    if (isDegreeMark(blobs, index)) {
+    const skippedMark = findSkippedMark(blobs, index);
+    if (skippedMark) {
+      blob.glyphs.push(skippedMark);
+    } else if (isDegreeMark(blobs, index)) {
       blob.glyphs[0] = {...blob.glyphs[0], char: '°'};
     }
   });

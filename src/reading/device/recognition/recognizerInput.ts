@@ -1,5 +1,6 @@
+/* eslint no-bitwise: ["error", {"allow": [">>"]}] -- fixed-point arithmetic */
 import {getHeight} from '../ink/inkMap';
-import {sampleLine} from '../ink/sampleLine';
+import {getWidth} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
 import type {FloatTensor} from '../runtime';
 import {createGrayTensor} from '../tensor';
@@ -38,35 +39,55 @@ function getDrawnSpan(slot: Slot): Span {
   };
 }
 
+/** For each input column, the ink column at its left and the weight of the next one. */
+function locateColumns(slot: Slot, span: Span) {
+  const inkXs = new Int32Array(getWidth(span));
+  const weights = new Uint8Array(inkXs.length);
+  const step = 1 / slot.scale.x;
+  let x = convertToInkX(slot, span.left + 0.5) - 0.5;
+  for (let index = 0; index < inkXs.length; index++, x += step) {
+    inkXs[index] = x;
+    weights[index] = (x % 1) * 256;
+  }
+  return {inkXs, weights};
+}
+
+function drawRow(
+  levels: Uint8ClampedArray,
+  {inkXs, weights}: ReturnType<typeof locateColumns>,
+  values: Float32Array,
+  target: Float32Array,
+): void {
+  for (let index = 0, count = inkXs.length; index < count; index++) {
+    const x = inkXs[index];
+    const level = levels[x];
+    target[index] =
+      values[level + (((levels[x + 1] - level) * weights[index]) >> 8)];
+  }
+}
+
+/** Interpolates along the rows only: a repeated row is one native copy. */
 function drawSlot(plane: Float32Array, planeWidth: number, slot: Slot): void {
   const {ink, band} = slot.segment;
-  const marginPx = BAND_MARGIN * getHeight(band);
-  const minY = Math.max(0, band.top - marginPx - 0.5);
-  const maxY = Math.min(ink.height - 1, band.bottom + marginPx - 0.5);
-  const centerY = (band.top + band.bottom - 1) / 2;
-  const {left, right} = getDrawnSpan(slot);
-  const [fromX, toX] = [left, right].map(
-    x => convertToInkX(slot, x + 0.5) - 0.5,
-  );
-  const source = {
-    data: ink.data,
-    width: ink.width,
-    height: ink.height,
-    bytesPerPixel: 1,
-  };
+  const marginPx = Math.round(BAND_MARGIN * getHeight(band));
+  const top = Math.max(0, band.top - marginPx);
+  const bottom = Math.min(ink.height, band.bottom + marginPx);
+  const span = getDrawnSpan(slot);
+  const columns = locateColumns(slot, span);
   const values = createValueTable(ink.strokeLevel);
-  const count = right - left;
-  const levels = new Uint8Array(count);
-
+  const rowValues = new Float32Array(getWidth(span));
+  let drawnY = -1;
   for (let row = 0; row < INPUT_HEIGHT_PX; row++) {
-    const y = centerY + (row + 0.5 - INPUT_HEIGHT_PX / 2) / slot.scale.y;
-    if (y >= minY && y < maxY) {
-      sampleLine(source, {x: fromX, y}, {x: toX, y}, levels);
-      const start = row * planeWidth + left;
-      for (let index = 0; index < count; index++) {
-        plane[start + index] = values[levels[index]];
-      }
+    const offsetY = (row + 0.5 - INPUT_HEIGHT_PX / 2) / slot.scale.y;
+    const y = Math.floor((band.top + band.bottom) / 2 + offsetY);
+    if (y < top || y >= bottom) {
+      continue;
     }
+    if (y !== drawnY) {
+      drawRow(ink.data.subarray(y * ink.width), columns, values, rowValues);
+      drawnY = y;
+    }
+    plane.set(rowValues, row * planeWidth + span.left);
   }
 }
 

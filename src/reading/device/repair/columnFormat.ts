@@ -56,6 +56,13 @@ function createPattern(
   return new RegExp(`^${MARK}*(-?) ?${source}${MARK}*$`);
 }
 
+/** In a well-formed cell, such as 2.5 among 25s, an extra decimal mark is no speck. */
+function hasOwnDecimalMark(text: string, shape: string): boolean {
+  const countMarks = (value: string) =>
+    value.match(/\d[.,](?=\d)/g)?.length ?? 0;
+  return isWellFormed(text) && countMarks(text) > countMarks(shape);
+}
+
 /**
  * Rewrites `text` with the column's marks, or returns undefined if it does not
  * fit. A mark may be restored or a speck dropped, but no mark is ever moved.
@@ -64,10 +71,9 @@ export function applyFormat(
   text: string,
   format: ColumnFormat,
 ): string | undefined {
-  // In a well-formed cell, such as 2.5 among 25s, an extra mark is no speck.
   const match =
     format.lostMarksPattern.exec(text) ??
-    (isWellFormed(text) && !text.includes(' ')
+    (hasOwnDecimalMark(text, format.shape)
       ? null
       : format.extraMarksPattern.exec(text));
   if (!match) {

@@ -45,6 +45,8 @@ const ANGLE_PATTERN = new RegExp(
 );
 /** A raised mark on a number, other than the millions mark of 9'270,872. */
 const STRAY_MARK_PATTERN = /\d(?:[°"*]|'(?!\d{3}[.,' ]?\d{3}))/;
+/** Minutes or seconds in a column of their own. */
+const ANGLE_PART_PATTERN = /^(\d{1,2}' ?)?\d{1,2}([.,]\d+)?['"][ A-Za-z.]*$/;
 const NUMBER_PATTERN = /^(\d+|\d{1,3}([.,]\d{3})+)([.,]\d+)?$/;
 
 /** Repairs what is evident from a cell's own text, without its column. */
@@ -61,7 +63,10 @@ export function repairNotation(text: string): string {
 
 /** True when `text` has degree, minute or second marks that form no whole angle. */
 export function hasMalformedAngle(text: string): boolean {
-  return STRAY_MARK_PATTERN.test(text.replace(ANGLE_PATTERN, ' '));
+  return (
+    !ANGLE_PART_PATTERN.test(text) &&
+    STRAY_MARK_PATTERN.test(text.replace(ANGLE_PATTERN, ' '))
+  );
 }
 
 /** True when every number in `text` is an angle, a decimal or grouped thousands. */
