@@ -66,6 +66,7 @@ export type WarningDetail =
       kind:
         | 'axisOrder'
         | 'blurred'
+        | 'grads'
         | 'grid'
         | 'noArea'
         | 'notation'

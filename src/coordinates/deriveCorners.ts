@@ -50,11 +50,14 @@ function findTableWarnings(
 }
 
 function findQuestion(
-  {selection}: PrintedTable,
+  {selection, facts: {flags}}: PrintedTable,
   corners: readonly Corner[],
 ): Derivation['question'] {
   if (selection.isChoicePending) {
     return 'parcel';
+  }
+  if (flags.includes('otherGrid') && !flags.includes('utm')) {
+    return null;
   }
   return corners.some(
     ({format, lat, error}) => format === 'utm' && lat === null && !error,

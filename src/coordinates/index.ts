@@ -1,4 +1,5 @@
 export {convertRow} from './convert/convertRow';
+export {isBlankRow} from './convert/parseRow';
 export type {
   Axis,
   Corner,

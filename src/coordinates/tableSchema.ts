@@ -82,6 +82,7 @@ const pageFlagSchema = z.enum([
   'surinameTm',
   'otherGrid',
   'pointDms',
+  'grads',
   'blurred',
   'doubtfulZone',
   'doubtfulDatum',
@@ -95,6 +96,8 @@ export type PageFlag = z.infer<typeof pageFlagSchema>;
 export const pageFactsSchema = statementsSchema.extend({
   layouts: z.array(layoutSchema),
   parcels: z.array(parcelSchema),
+  /** The last headings read, which govern a later page that has none. */
+  lastHeading: z.record(unitSchema, layoutSchema).optional(),
   /** ISO 3166-1 alpha-2 codes of the countries that the paper names. */
   countryCodes: z.array(z.string()),
   flags: z.array(pageFlagSchema),

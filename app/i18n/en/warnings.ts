@@ -14,9 +14,9 @@ export const warnings = {
     row: 'Corner {{row}} was hard to read. Check each digit against the paper.',
     zone: 'The UTM zone was hard to read. Check it on the paper and pick it from the list.',
     datum:
-      'The name of the map datum was hard to read. Check it against the paper.',
+      'The name of the map datum was hard to read. Take the photo again, or revert the datum fix if the paper names another datum.',
     heading:
-      'The column headings were hard to read. Check north, south, east and west against the paper.',
+      'The column headings were hard to read. Check the map. If the claim is in the wrong place, add N, S, E or W to the values, or take the photo again.',
   },
   blurred:
     'The photo is blurred, so digits may be wrong. Take it again, or check every corner.',
@@ -42,6 +42,8 @@ export const warnings = {
     'The paper uses the {{datum}} datum, which cannot be converted here. Corners may be hundreds of metres off. Ask for WGS84 coordinates.',
   ambiguousDatum:
     'The paper names more than one datum. The corners were taken as {{datum}}. If they are WGS84, revert the datum fix.',
+  grads:
+    'The paper seems to give its angles in grades (400 to a circle), but they were read as degrees. If so, retype each value multiplied by 0.9.',
   grid: 'These numbers look like a national or local grid, not UTM, so they cannot be placed safely. Ask for latitude and longitude, or UTM.',
   region:
     'The paper names {{country}}, but the corners land somewhere else. Check the column order, the N, S, E or W, and any zone.',

@@ -19,8 +19,18 @@ export function isBlankRow({values, rawText}: CornerRow): boolean {
   return values[0].trim() === '' && values[1].trim() === '' && rawText === '';
 }
 
+function isShortInteger({metres, sign, direction}: ParsedValue): boolean {
+  return (
+    metres?.decimalCount === 0 &&
+    metres.magnitude < MIN_GRID_VALUE_M &&
+    !sign &&
+    !direction
+  );
+}
+
 function detectUnit(values: readonly ParsedValue[]): Unit | undefined {
-  if (values.length === 0) {
+  // A half-typed 500 may yet become 500000.
+  if (values.every(isShortInteger)) {
     return undefined;
   }
   const fitsMetres =

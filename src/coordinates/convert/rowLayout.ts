@@ -28,6 +28,13 @@ export function getFirstAxis(
   parsed: ParsedRow,
   interpretation: Interpretation,
 ): GeoAxis {
+  if (
+    parsed.row.layoutIndex === undefined &&
+    (parsed.unit ?? interpretation.unit) !== interpretation.unit
+  ) {
+    // The table's column order says nothing about a row typed in the other unit.
+    return parsed.firstAxis ?? (parsed.unit === 'metres' ? 'lng' : 'lat');
+  }
   const columnAxis = getLayout(parsed.row, interpretation).firstAxis ?? 'lat';
   return interpretation.isSwapped
     ? getOtherAxis(columnAxis)

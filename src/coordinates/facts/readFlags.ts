@@ -26,6 +26,12 @@ const FLAG_TERMS: [PageFlag, string[]][] = [
     ],
   ],
   ['pointDms', ['d\\.mm ?ss|度\\.?分秒']],
+  [
+    'grads',
+    [
+      '\\b(?:en grades|in grads|gons?|gradians|centesimal\\w*)\\b|\\(grades?\\)|\\d[.,]\\d+ ?gr?\\b(?!/)',
+    ],
+  ],
   ['utm', ['utm|u\\.t\\.m|universal transvers']],
   ['surinameTm', ['suriname ?(?:tm|transverse)|epsg\\W{0,3}31171']],
   [

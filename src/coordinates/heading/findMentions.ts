@@ -100,7 +100,7 @@ function isOtherLetter(tokens: readonly Token[], index: number): boolean {
       (token, other) =>
         token.axisWord?.axis === 'lat' &&
         token.gap !== 'none' &&
-        (token.cellIndex > 0 || other > index + 2 || tokens[1].text === '/'),
+        (token.cellIndex > 0 || other > index + 2 || tokens[1]?.text === '/'),
     );
   return /z/i.test(text) || followsNumber || (opensLine && hasLaterLatitude());
 }

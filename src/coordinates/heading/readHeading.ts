@@ -10,8 +10,8 @@ import type {HeadingLine} from './selectHeadingLines';
 export interface Heading {
   /** A table can print each corner in both units, each in its own order. */
   layouts: Record<Unit, Layout>;
-  areAnglesBearings: boolean;
-  isDoubtful: boolean;
+  areAnglesBearings?: boolean;
+  isDoubtful?: boolean;
   /** True if it was read from a sentence, which yields to column headings. */
   isFromProse?: boolean;
 }
@@ -21,14 +21,6 @@ const ORDER_SOURCES: Record<Unit, Mention['kind'][]> = {
   degrees: ['geographic', 'compass', 'grid', 'variable'],
   metres: ['grid', 'compass', 'variable', 'geographic'],
 };
-
-export function createHeading(layout: Layout): Heading {
-  return {
-    layouts: {degrees: layout, metres: layout},
-    areAnglesBearings: false,
-    isDoubtful: false,
-  };
-}
 
 function findOrder(
   mentions: readonly Mention[],

@@ -2,7 +2,7 @@ import type {PairCandidate} from '../scan/findPairCandidates';
 import {createLine} from '../scan/line';
 import type {Line} from '../scan/line';
 import {joinTokens} from '../value/tokenize';
-import {createHeading, readHeading} from './readHeading';
+import {readHeading} from './readHeading';
 import type {Heading} from './readHeading';
 
 const GIS_FORMAT_PATTERN =
@@ -12,7 +12,7 @@ const MAX_CAPTION_TOKEN_COUNT = 30;
 /** WKT, KML and GeoJSON put the longitude first. */
 export function readGisHeading({cells}: Line): Heading | undefined {
   return cells.some(cell => GIS_FORMAT_PATTERN.test(cell.text))
-    ? createHeading({firstAxis: 'lng'})
+    ? {layouts: {degrees: {firstAxis: 'lng'}, metres: {firstAxis: 'lng'}}}
     : undefined;
 }
 

@@ -1,6 +1,5 @@
 import type {Line} from '../scan/line';
 import {isConjunction, isCornerWord, isFiller} from '../scan/vocabulary';
-
 import type {Token} from '../value/token';
 import {findMentions} from './findMentions';
 import type {Mention} from './findMentions';
@@ -30,6 +29,13 @@ function isForeignWord(token: Token): boolean {
   );
 }
 
+function containsValue(tokens: readonly Token[]): boolean {
+  return tokens.some(
+    ({type, text}, index) =>
+      type === 'number' && (text.length > 4 || tokens[index + 1]?.text === '°'),
+  );
+}
+
 /** True if the two axes head separate cells, or stand side by side in one. */
 function namesBothColumns({line, mentions}: HeadingLine): boolean {
   return mentions.slice(1).some((mention, index) => {
@@ -37,6 +43,7 @@ function namesBothColumns({line, mentions}: HeadingLine): boolean {
     const areInSeparateCells = mention.cell !== previous.cell && !line.isProse;
     return (
       mention.axis !== previous.axis &&
+      !containsValue(mention.precedingTokens) &&
       (areInSeparateCells || !mention.precedingTokens.some(isForeignWord))
     );
   });

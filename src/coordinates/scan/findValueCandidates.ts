@@ -2,16 +2,9 @@ import type {Numeral} from '../value/numeral';
 import {readMark} from '../value/readMarkedAngles';
 import {readNumerals} from '../value/readNumerals';
 import type {Token} from '../value/token';
-import {isIdeograph} from './line';
 import {readPrefix, readSuffix} from './readAffix';
 import type {Affix} from './readAffix';
-import {
-  isBearingWord,
-  isFiller,
-  isMetreUnit,
-  isQuantityUnit,
-  isQuantityWord,
-} from './vocabulary';
+import {canEndValue, canStartValue} from './valueBoundaries';
 
 /** A number that may be a coordinate, with the words and the dash around it. */
 export interface ValueCandidate {
@@ -21,9 +14,6 @@ export interface ValueCandidate {
   prefix: Affix | undefined;
   suffix: Affix | undefined;
 }
-
-const DIGIT_LOOKALIKE_PATTERN = /^[BDGIOQSZbgilo]{1,2}$/;
-const NOISE_PATTERN = /^[#?$%&@!^\\°\ufffd]$/;
 
 function classifyDash(
   tokens: readonly Token[],
@@ -46,67 +36,6 @@ function classifyDash(
   const opensCell =
     gap === 'cell' && before !== undefined && tokens[start].gap === 'space';
   return followsPunctuation || opensCell ? 'minus' : 'detached';
-}
-
-/** False if a misread character touches the number's start, or a word rules it out. */
-function canStartValue(tokens: readonly Token[], start: number): boolean {
-  if (start === 0) {
-    return true;
-  }
-  const previous = tokens[start - 1];
-  const isMisread =
-    NOISE_PATTERN.test(previous.text) ||
-    (!previous.axisWord && DIGIT_LOOKALIKE_PATTERN.test(previous.text));
-  if (isMisread && tokens[start].gap === 'none') {
-    return false;
-  }
-  let index = start - 1;
-  while (index > 0 && index > start - 4 && isFiller(tokens[index])) {
-    index--;
-  }
-  return !isBearingWord(tokens[index]) && !isQuantityWord(tokens[index]);
-}
-
-/** True if minutes or seconds are left over after `end`, as in `48'5 9"` and `42'0S"`. */
-function leavesFragment(tokens: readonly Token[], end: number): boolean {
-  const mark = tokens[end + 1]?.gap === 'none' && readMark(tokens, end + 1);
-  const isCutShort =
-    tokens[end].type === 'number' ||
-    (tokens[end - 1].type === 'number' && tokens[end].gap === 'none');
-  return (
-    isCutShort &&
-    (mark === 'second' ||
-      (mark === 'minute' && !/^\d{3}/.test(tokens[end + 2]?.text ?? '')))
-  );
-}
-
-/** False if a misread character touches the number's end, or a unit rules it out. */
-function canEndValue(
-  tokens: readonly Token[],
-  {end, notation}: Numeral,
-): boolean {
-  if (end === tokens.length) {
-    return true;
-  }
-  if (notation === 'marked' && leavesFragment(tokens, end)) {
-    return false;
-  }
-  if (tokens[end].gap === 'cell') {
-    return true;
-  }
-  const next = tokens[end];
-  if (isMetreUnit(next)) {
-    return notation === 'metres';
-  }
-  const isStrayLetter =
-    next.type === 'word' &&
-    !next.axisWord &&
-    !isIdeograph(next) &&
-    (next.text.length === 1 || DIGIT_LOOKALIKE_PATTERN.test(next.text));
-  const isMisread =
-    next.gap === 'none' && (isStrayLetter || NOISE_PATTERN.test(next.text));
-  const startsUrlParameter = next.text === '&' && tokens[end + 2]?.text === '=';
-  return startsUrlParameter || (!isMisread && !isQuantityUnit(next));
 }
 
 /** Returns every reading of every number on a line, ordered by start. */

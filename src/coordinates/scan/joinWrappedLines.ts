@@ -2,7 +2,7 @@ import {readMark} from '../value/readMarkedAngles';
 import type {Token} from '../value/token';
 import {countDigits, createLine, isBlankLine} from './line';
 import type {Line} from './line';
-import {isConjunction, isCornerWord} from './vocabulary';
+import {isConjunction, isCornerWord, isFiller} from './vocabulary';
 
 function endsSentence({tokens}: Line): boolean {
   const lastIndex = tokens.length - 1;
@@ -47,7 +47,7 @@ function continuesPhrase(previous: Line, {tokens, cells}: Line): boolean {
   const endsOpen =
     closesBracket ||
     (/^[a-z]{2}/.test(last.text) &&
-      (isConjunction(last) || isCornerWord(last)));
+      (isConjunction(last) || isCornerWord(last) || isFiller(last)));
   return (
     endsOpen ||
     (startsWithSuffix &&
@@ -64,6 +64,11 @@ function resemblesHeading(tokens: readonly Token[]): boolean {
   );
 }
 
+/** True if the line starts in lower case or with an angle, as no new item does. */
+function resumesSentence({tokens}: Line): boolean {
+  return /^[a-z]{2}/.test(tokens[0].text) || readMark(tokens, 1) === 'degree';
+}
+
 function continuesParagraph(paragraph: readonly Line[], line: Line): boolean {
   const previous = paragraph[paragraph.length - 1];
   if (isBlankLine(previous) || isBlankLine(line)) {
@@ -74,7 +79,7 @@ function continuesParagraph(paragraph: readonly Line[], line: Line): boolean {
   }
   if (
     !paragraph[0].isProse ||
-    (endsSentence(previous) && !/^[a-z]{2}/.test(line.tokens[0].text)) ||
+    (endsSentence(previous) && !resumesSentence(line)) ||
     resemblesHeading(line.tokens)
   ) {
     return false;

@@ -1,3 +1,4 @@
+import {UNREADABLE_CELL_TEXT} from '../../reading/transcript';
 import type {
   PageRegion,
   TranscriptCell,
@@ -27,6 +28,8 @@ export interface TokenRange {
 
 const MIN_PROSE_LETTER_COUNT = 20;
 const LETTERS_PER_IDEOGRAPH = 2;
+const MIN_ROW_DIGIT_COUNT = 3;
+const MIN_DIGITS_PER_LETTER = 1.5;
 
 export function isIdeograph(token: Token): boolean {
   return token.type === 'word' && token.text >= '\u4e00';
@@ -99,5 +102,22 @@ export function countDigits(tokens: readonly Token[]): number {
   return tokens.reduce(
     (count, {type, text}) => count + (type === 'number' ? text.length : 0),
     0,
+  );
+}
+
+/** True if digits make up most of the line, as in a row and unlike in a heading. */
+export function isMostlyDigits({cells, tokens}: Line): boolean {
+  const letterCount = tokens.reduce(
+    (count, {type, text, axisWord}) =>
+      count + (type === 'word' && !axisWord ? text.length : 0),
+    0,
+  );
+  const hasUnreadCell = cells.some(({text}) => text === UNREADABLE_CELL_TEXT);
+  return (
+    countDigits(tokens) >=
+    Math.max(
+      hasUnreadCell ? 1 : MIN_ROW_DIGIT_COUNT,
+      MIN_DIGITS_PER_LETTER * letterCount,
+    )
   );
 }

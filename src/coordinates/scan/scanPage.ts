@@ -3,12 +3,13 @@ import {createLazy, groupBy} from '../collections';
 import {readHeading} from '../heading/readHeading';
 import type {Heading} from '../heading/readHeading';
 import {readCaption, readGisHeading} from '../heading/readInlineHeading';
+import type {PageFacts} from '../tableSchema';
 import {MIN_GRID_VALUE_M} from '../value/numeral';
 import {findPairCandidates} from './findPairCandidates';
 import type {PairCandidate} from './findPairCandidates';
 import {findValueCandidates} from './findValueCandidates';
 import {joinWrappedLines} from './joinWrappedLines';
-import {countDigits, isBlankLine, readLine} from './line';
+import {isBlankLine, isMostlyDigits, readLine} from './line';
 import type {Line} from './line';
 import {scoreConsensus} from './scoreConsensus';
 import {selectPairs} from './selectPairs';
@@ -32,7 +33,6 @@ interface ScanState {
 
 const MAX_HEADING_LINE_COUNT = 12;
 const MAX_HEADING_TOKEN_COUNT = 400;
-const MIN_ROW_DIGIT_COUNT = 3;
 
 /** True for the line `1 2 3 4` or `(2) (3)` that numbers the columns of a form. */
 function isColumnNumbering({tokens}: Line): boolean {
@@ -76,18 +76,6 @@ function findCandidatesByLine(
   return groupBy(scoreConsensus(candidates), pair => pair.line);
 }
 
-/** True if digits make up most of the line, as in a row and unlike in a heading. */
-export function isMostlyDigits({tokens}: Line): boolean {
-  const letterCount = tokens.reduce(
-    (count, {type, text, axisWord}) =>
-      count + (type === 'word' && !axisWord ? text.length : 0),
-    0,
-  );
-  return (
-    countDigits(tokens) >= Math.max(MIN_ROW_DIGIT_COUNT, 1.5 * letterCount)
-  );
-}
-
 function findNewHeading(
   line: Line,
   candidates: readonly PairCandidate[],
@@ -129,14 +117,17 @@ function scanLine(
 /** Finds the positions on each non-blank line, and the heading that governs them. */
 export function scanPage(
   transcript: Transcript,
-  earlierHeading: Heading | undefined,
-): ScannedLine[] {
+  earlierLayouts: PageFacts['lastHeading'],
+): {lines: ScannedLine[]; lastHeading: PageFacts['lastHeading']} {
   const lines = joinWrappedLines(
     transposeTables(transcript.lines.map(readLine)),
   ).filter(line => !isColumnNumbering(line));
   const candidatesByLine = findCandidatesByLine(lines);
   const scannedLines: ScannedLine[] = [];
-  let state: ScanState = {tableHeading: earlierHeading, linesAbove: []};
+  let state: ScanState = {
+    tableHeading: earlierLayouts && {layouts: earlierLayouts},
+    linesAbove: [],
+  };
 
   lines.forEach((line, lineIndex) => {
     if (isBlankLine(line)) {
@@ -168,5 +159,12 @@ export function scanPage(
       ];
     }
   });
-  return scannedLines;
+  const trailingHeading = readHeading(
+    state.linesAbove.filter(line => !line.isProse),
+    false,
+  );
+  return {
+    lines: scannedLines,
+    lastHeading: (trailingHeading ?? state.tableHeading)?.layouts,
+  };
 }

@@ -1,4 +1,5 @@
 import {findMinBy} from '../collections';
+import {MIN_EASTING_M} from '../value/numeral';
 import {readZone} from '../value/parseValue';
 import type {PairCandidate} from './findPairCandidates';
 import {getNotationKey} from './scoreConsensus';
@@ -34,6 +35,10 @@ export function isSelfEvident({
     : Math.min(...scores) >= MIN_DISTINCTIVE_ANGLE_SCORE;
 }
 
+function isGridPair({values}: PairCandidate): boolean {
+  return values.every(({numeral}) => numeral.magnitude >= MIN_EASTING_M);
+}
+
 function isWholeNumberPair({values, unit}: PairCandidate): boolean {
   return (
     unit === 'degrees' && values.every(value => scoreAngle(value.numeral) < 1)
@@ -60,7 +65,11 @@ function isPlausible(pair: PairCandidate, context: LineContext): boolean {
   // In `4  5.2100` a label stands beside the row's one remaining value.
   const startsWithLabel =
     start === 0 && values[0].end === 1 && /^\d{1,3}$/.test(line.tokens[0].text);
-  if (startsWithLabel && !hasNeighbor && !context.isOnlyLine) {
+  if (
+    startsWithLabel &&
+    (!hasNeighbor || unit === 'metres') &&
+    !context.isOnlyLine
+  ) {
     return false;
   }
   if (isWholeNumberPair(pair)) {
@@ -72,13 +81,16 @@ function isPlausible(pair: PairCandidate, context: LineContext): boolean {
     );
   }
   return (
-    hasNeighbor || context.isUnderHeading || (context.isOnlyLine && endsLine)
+    hasNeighbor ||
+    context.isUnderHeading ||
+    (context.isOnlyLine && (endsLine || isGridPair(pair)))
   );
 }
 
 /** A further pair on the line is a second table, or the corner in another notation. */
 function canAccompany(pair: PairCandidate, best: PairCandidate): boolean {
-  if (pair === best || isSelfEvident(pair)) {
+  const isGridBesideAngles = best.unit === 'degrees' && isGridPair(pair);
+  if (pair === best || isGridBesideAngles || isSelfEvident(pair)) {
     return true;
   }
   const isLikeBest =

@@ -1,6 +1,5 @@
 import type {Transcript} from '../../reading/transcript';
 import {mergeStatements, readPageFacts} from '../facts/readPageFacts';
-import {createHeading} from '../heading/readHeading';
 import {assertCornerCount, assertPageSize} from '../limits';
 import {getOpenParcel, removeOverlap} from '../parcel/continueTable';
 import {groupParcels} from '../parcel/groupParcels';
@@ -98,15 +97,7 @@ export function appendTranscript(
 ): CornerTable {
   assertPageSize(transcript);
   const layouts = [...table.facts.layouts];
-  const lastLayoutIndex = table.rows
-    .filter(row => row.layoutIndex !== undefined)
-    .pop()?.layoutIndex;
-  const lines = scanPage(
-    transcript,
-    lastLayoutIndex === undefined
-      ? undefined
-      : createHeading(layouts[lastLayoutIndex]),
-  );
+  const {lines, lastHeading} = scanPage(transcript, table.facts.lastHeading);
   const entries = removeOverlap(extractEntries(lines), table);
   const groups = groupParcels(
     splitSegments(entries, lines),
@@ -143,7 +134,7 @@ export function appendTranscript(
   const parcels = updateParcels(table.facts.parcels, groups, lineStatements);
   return {
     rows,
-    facts: {...facts, layouts, parcels},
+    facts: {...facts, layouts, parcels, lastHeading},
     issuedIdCount: rowNumber - 1,
   };
 }

@@ -1,8 +1,7 @@
 import {UNREADABLE_CELL_TEXT} from '../../reading/transcript';
 import type {PairCandidate} from '../scan/findPairCandidates';
-import {countDigits, isIdeograph} from '../scan/line';
+import {countDigits, isIdeograph, isMostlyDigits} from '../scan/line';
 import type {TokenRange} from '../scan/line';
-import {isMostlyDigits} from '../scan/scanPage';
 import type {ScannedLine} from '../scan/scanPage';
 import {isCornerWord} from '../scan/vocabulary';
 import type {Token} from '../value/token';
@@ -54,11 +53,11 @@ function resemblesRow(
   );
   const hasContent = hasRowContent(tokens, model);
   if (isNextLabel(upperLabel, lowerLabel)) {
-    const hasCells =
-      (cells.length > 1 || tokens.length === 1) && !lower.followsBlankLine;
+    const continuesTable =
+      (cells.length > 1 || !hasText(tokens)) && !lower.followsBlankLine;
     return isProse
       ? hasContent && tokens.some(token => token.text === '°')
-      : hasContent || hasCells;
+      : hasContent || continuesTable;
   }
   const hasSameCells =
     cells.length > 1 && cells.length === model.line.cells.length;

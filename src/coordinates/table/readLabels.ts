@@ -131,11 +131,13 @@ export function listLabelOptions(line: Line, lead: TokenRange): string[] {
   if (names.length > 0 || line.isProse) {
     return names;
   }
-  const words = line.tokens
-    .slice(range.start, range.end)
-    .filter(token => token.type !== 'symbol');
-  const text = joinTokens(words, 0, words.length);
+  const text = joinTokens(line.tokens, range.start, range.end).replace(
+    /^[ ,;.)(-]+|[ :,;=(-]+$/g,
+    '',
+  );
   const isLabel =
-    text !== '' && text !== 'm' && text.length <= MAX_FREE_LABEL_LENGTH;
+    /[\w\u4e00-\u9fff]/.test(text) &&
+    !/^m$|[<[?]/.test(text) &&
+    text.length <= MAX_FREE_LABEL_LENGTH;
   return isLabel ? [text] : [];
 }

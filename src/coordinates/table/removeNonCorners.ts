@@ -54,6 +54,17 @@ function isCalledReference(entry: Entry, title: string): boolean {
   );
 }
 
+/** True for a starting point such as `P.P.` to which the last row's side, `4-PP`, returns. */
+function isClosedOn(entry: Entry, entries: readonly Entry[]): boolean {
+  const last = entries[entries.length - 1];
+  const compact = (text: string) => text.replace(/[. ]/g, '');
+  return (
+    entry === entries[0] &&
+    entry.label !== '' &&
+    compact(last.rawText).includes(compact(`${last.label}-${entry.label}`))
+  );
+}
+
 function isList(block: readonly Entry[]): boolean {
   return (
     block.filter(entry => entry.numerals.length > 0).length >= MIN_CORNER_COUNT
@@ -147,7 +158,8 @@ export function removeNonCorners(
     const title = titleLines.map(({line}) => getLineText(line)).join(' ');
     return block.flatMap(entry => {
       const verdict = judgeEntry(entry, {
-        isInSeries: hasSeries && seriesEntries.has(entry),
+        isInSeries:
+          hasSeries && (seriesEntries.has(entry) || isClosedOn(entry, entries)),
         hasSeries,
         isApart,
         isBeforeFirstCorner: leadingEntries.has(entry),

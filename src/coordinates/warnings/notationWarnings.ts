@@ -7,7 +7,7 @@ const MIN_DISTINCT_VALUE_COUNT = 10;
 const GRATICULE_STEP_SECONDS = 15;
 
 /** Warns where `102.1030` may be 102°10'30", as Chinese licences and calculators write it. */
-export function findNotationWarnings({rows, facts}: PrintedTable): Warning[] {
+function findPointDmsWarnings({rows, facts}: PrintedTable): Warning[] {
   if (
     rows.length === 0 ||
     !rows.every(({row}) =>
@@ -27,4 +27,13 @@ export function findNotationWarnings({rows, facts}: PrintedTable): Warning[] {
     isOnGraticule ||
     seconds.length >= MIN_DISTINCT_VALUE_COUNT;
   return isSuspect ? [{kind: 'notation'}] : [];
+}
+
+/** Warns where numbers that were read as decimal degrees may be something else. */
+export function findNotationWarnings(table: PrintedTable): Warning[] {
+  const isInGrads =
+    table.facts.flags.includes('grads') &&
+    table.printed.unit === 'degrees' &&
+    table.centralRow?.values[0]?.angle?.partCount === 1;
+  return isInGrads ? [{kind: 'grads'}] : findPointDmsWarnings(table);
 }

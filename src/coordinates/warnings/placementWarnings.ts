@@ -79,6 +79,9 @@ function checkWithoutRegion(
   ) {
     return [{kind: 'sea'}];
   }
+  if (flags.includes('unknownHeading') && isOrderAssumed(context)) {
+    return [{kind: 'axisOrder'}];
+  }
   const mirroredAxis =
     mayOmitSigns(context, position) &&
     !interpretation.isSwapped &&
@@ -86,9 +89,7 @@ function checkWithoutRegion(
   if (mirroredAxis) {
     return [{kind: 'hemisphere', axis: mirroredAxis}];
   }
-  if (flags.includes('unknownHeading') && isOrderAssumed(context)) {
-    return [{kind: 'axisOrder'}];
-  }
+
   const swapped =
     isHeadingUnread(context) &&
     convertParsedRow(centralRow, {

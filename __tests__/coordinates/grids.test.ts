@@ -1,0 +1,139 @@
+import fc from 'fast-check';
+import {DEFAULT_CHOICES, listZoneOptions} from '../../src/coordinates';
+import {convertToGrid} from '../../src/coordinates/grid/projection';
+import {
+  deriveText,
+  getPositions,
+  getWarningKinds,
+  pastePages,
+  PROPERTY_OPTIONS,
+} from './support';
+
+const PERU_TABLE = 'Punto\tEste\tNorte\n1\t500000\t8700000';
+const PERU_POSITION = [-11.75986, -75];
+const GUIANA_TABLE = 'Punt\tX\tY\n1\t551000\t564000';
+
+test.each([
+  '500000\t8700000',
+  '8700000\t500000',
+  '500 000 8 700 000',
+  '500,000\t8,700,000',
+  "500,000\t8'700,000",
+  '500.000,000\t8.700.000,000',
+  '500,000.000\t8 700,000.000',
+  'N=8700000 E=500000',
+  '0500000mE 8700000mN',
+])('reads the metres %j', values => {
+  expect(getPositions(deriveText(`UTM 18S\n1 ${values}`))).toEqual([
+    PERU_POSITION,
+  ]);
+});
+
+test.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])(
+  'metres formatted for %s survive a round trip',
+  locale => {
+    const {format} = new Intl.NumberFormat(locale, {minimumFractionDigits: 2});
+    const createMetres = (min: number, max: number) =>
+      fc.integer({min: min * 100, max: max * 100}).map(value => value / 100);
+    fc.assert(
+      fc.property(
+        createMetres(200_000, 800_000),
+        createMetres(10_000, 8_000_000),
+        (eastingM, northingM) => {
+          const {points} = deriveText(
+            `UTM 21N\nPost\tEasting\tNorthing\n1\t${format(eastingM)}\t${format(northingM)}`,
+          );
+          expect(convertToGrid(points[0], '21N')).toEqual({
+            eastingM: expect.closeTo(eastingM, 2),
+            northingM: expect.closeTo(northingM, 2),
+          });
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  },
+);
+
+test.each([
+  'fuso 18S',
+  'Zone 18L',
+  'Zona 18, Hemisferio Sur',
+  'Perú, zona 18',
+  'Perú MC-75º W',
+  'EPSG:32718',
+  'WGS_1984_UTM_Zone_18S',
+])('reads the zone from "%s"', text => {
+  expect(deriveText(`${text}\n${PERU_TABLE}`)).toMatchObject({
+    zoneId: '18S',
+    question: null,
+    warnings: [],
+  });
+});
+
+test.each([
+  ['no zone', `Perú\n${PERU_TABLE}`],
+  ['no hemisphere and no country', `Zona 18\n${PERU_TABLE}`],
+  [
+    'two zones',
+    `Perú, zonas 18 y 19\n${PERU_TABLE.replace('500000', '400000')}`,
+  ],
+  ['an S that may be a band', '11S 561200 4102300'],
+])('asks for the zone on a paper with %s', (_name, text) => {
+  expect(deriveText(text)).toMatchObject({question: 'zone', points: []});
+});
+
+test('a named country settles that S is a band', () => {
+  expect(deriveText('United States\n11S 561200 4102300').zoneId).toBe('11N');
+});
+
+test("the chosen zone overrides the paper's", () => {
+  expect(
+    getPositions(deriveText('19L 500000 8700000', {zoneId: '18S'})),
+  ).toEqual([PERU_POSITION]);
+});
+
+test('converts Suriname TM from the Zanderij datum', () => {
+  expect(getPositions(deriveText(`Suriname TM\n${GUIANA_TABLE}`))).toEqual([
+    [5.09763, -55.22471],
+  ]);
+});
+
+test('lists the zones that land in the named country first', () => {
+  const options = listZoneOptions(
+    pastePages(`Suriname\n${GUIANA_TABLE}`),
+    DEFAULT_CHOICES,
+  );
+  expect(options).toHaveLength(121);
+  expect(options.slice(0, 3)).toMatchObject([
+    {id: '21N', countryCode: 'SR', isLikely: true},
+    {id: 'suriname-tm', countryCode: 'SR', isLikely: true},
+    {isLikely: false},
+  ]);
+});
+
+test.each([
+  'Punto\tNorte\tEste\n1\t1.090.100\t1.160.200',
+  '点号\tX\tY\n1\t2789000.12\t34512000.34',
+  `Gauss-Krüger zone 21N\n${GUIANA_TABLE}`,
+  `Colombia\n${GUIANA_TABLE}`,
+])('does not pass %j off as UTM', text => {
+  expect(getWarningKinds(deriveText(text))).toEqual(['grid']);
+});
+
+describe('a row in both UTM and DMS', () => {
+  const formatRow = (eastingM: number) =>
+    `1\t${eastingM}\t8700000\t11°45'35.5"S\t75°00'00.0"W`;
+
+  test('is one corner', () => {
+    expect(deriveText(formatRow(500_000))).toMatchObject({
+      points: [{format: 'dms'}],
+      warnings: [],
+    });
+  });
+
+  test('warns if the two disagree', () => {
+    expect(deriveText(formatRow(500_900)).warnings).toMatchObject([
+      {kind: 'mismatch', distanceM: expect.closeTo(900, 0)},
+    ]);
+  });
+});
