@@ -75,6 +75,13 @@ describe('an unprinted hemisphere', () => {
     expect(getPositions(derivation)).toEqual([[-12.8, -70.1]]);
   });
 
+  test('is not supplied on a paper that prints its signs', () => {
+    expect(deriveText('Brasil\n5.2000, -55.2000')).toMatchObject({
+      fixes: [],
+      warnings: [{kind: 'region'}],
+    });
+  });
+
   test('never overrides a printed one', () => {
     expect(deriveText('Zambia\n13.5000 N 26.0000 E')).toMatchObject({
       fixes: [],

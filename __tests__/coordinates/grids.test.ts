@@ -137,3 +137,10 @@ describe('a row in both UTM and DMS', () => {
     ]);
   });
 });
+
+test('a label is not taken for the missing value of its row', () => {
+  const {rows} = pastePages(
+    'Post;Easting;Northing\n1;699500;575000\n2;699000;?',
+  );
+  expect(rows[1]).toMatchObject({label: '2', values: ['699000', '?']});
+});

@@ -37,6 +37,14 @@ describe('layouts', () => {
         ROW_3,
         ROW_4,
       ].join('\n'),
+      'a last row under a page header': [
+        HEADING,
+        ROW_1,
+        ROW_2,
+        ROW_3,
+        'Reference: PL 2/345',
+        ROW_4,
+      ].join('\n'),
       'side by side': `${ROW_1}\t${ROW_3}\n${ROW_2}\t${ROW_4}`,
       'two corners a line': `${ROW_1}\t${ROW_2}\n${ROW_3}\t${ROW_4}`,
       'from and to': SQUARE_ROWS.map(

@@ -77,6 +77,7 @@ test.each([
       ['5.22', '-55.22'],
     ]),
   ],
+  ['grads', `Coordonnées en grades\n${SQUARE_TABLE}`],
   ['sea', '5.2000, 55.2000'],
   ['axisOrder', 'Sample\tAu\tCu\nA\t1.08\t20.12\nB\t1.29\t20.10'],
   ['hemisphere', `1\t0°00'20"N\t36°E\n2\t0°00'30"\t36°E`],

@@ -77,3 +77,8 @@ export function splitWhere<Item>(
   });
   return runs;
 }
+
+/** Compares items by their JSON. */
+export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
+  return [...new Map(items.map(item => [JSON.stringify(item), item])).values()];
+}

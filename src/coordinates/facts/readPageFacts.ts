@@ -1,49 +1,19 @@
+import {removeDuplicates} from '../collections';
 import {findCountryCodes} from '../origin/findCountryCodes';
 import {getLineText, isIdeograph} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 import type {Entry} from '../table/entry';
-import type {PageFacts, PageFlag, Statements} from '../tableSchema';
-import {
-  joinAcronyms,
-  normalizeText,
-  removeAccents,
-} from '../value/normalizeText';
-import {readAreas} from './readAreas';
+import type {PageFacts, Statements} from '../tableSchema';
 import {readCornerCount} from './readCornerCount';
-import {readDatumNames, readUnknownDatumName} from './readDatums';
+import {readUnknownDatumName} from './readDatums';
+import {readDoubtFlags} from './readDoubtFlags';
 import {readFlags} from './readFlags';
 import {readNotedDirections} from './readNotedDirections';
 import {readZoneColumn} from './readZoneColumn';
-import {readStatedHemisphere, readZones} from './readZones';
+import {readStatedHemisphere} from './readZones';
+import {mergeStatements, readStatements, simplifyText} from './statements';
 
 type TextFacts = Omit<PageFacts, 'layouts' | 'parcels'>;
-
-const NO_STATEMENTS: Statements = {zones: [], datumNames: [], areas: []};
-
-function removeDuplicates<Item>(items: Item[]): Item[] {
-  return items.length < 2
-    ? items
-    : [...new Map(items.map(item => [JSON.stringify(item), item])).values()];
-}
-
-export function mergeStatements(statements: readonly Statements[]): Statements {
-  const stated = statements.filter(
-    ({zones, datumNames, areas}) =>
-      zones.length + datumNames.length + areas.length > 0,
-  );
-  if (stated.length === 0) {
-    return NO_STATEMENTS;
-  }
-  return {
-    zones: removeDuplicates(stated.flatMap(each => each.zones)),
-    datumNames: removeDuplicates(stated.flatMap(each => each.datumNames)),
-    areas: removeDuplicates(stated.flatMap(each => each.areas)),
-  };
-}
-
-function simplifyText(text: string): string {
-  return joinAcronyms(removeAccents(normalizeText(text)));
-}
 
 /** Returns '' for a row of numbers and single letters, which states no fact. */
 function getFactText({line, pairs}: ScannedLine): string {
@@ -55,82 +25,22 @@ function getFactText({line, pairs}: ScannedLine): string {
   return hasWord ? simplifyText(getLineText(line)) : '';
 }
 
-function readStatements(
-  text: string,
-  hemisphere: 'N' | 'S' | undefined,
-): Statements {
-  if (text === '') {
-    return NO_STATEMENTS;
-  }
-  const foldedText = text.toLowerCase();
-  return {
-    zones: readZones(text.replace(/ {2,}/g, ' ')).map(zone =>
-      hemisphere ? {hemisphere, ...zone} : zone,
-    ),
-    datumNames: readDatumNames(foldedText),
-    areas: readAreas(foldedText),
-  };
-}
-
-function readDoubtFlags(
-  {line}: ScannedLine,
-  {zones, datumNames}: Statements,
-): PageFlag[] {
-  if (
-    zones.length + datumNames.length === 0 ||
-    !line.cells.some(cell => cell.isDoubtful)
-  ) {
-    return [];
-  }
-  // A fact is doubtful if it cannot be read without the doubtful cells.
-  const trusted = readStatements(
-    simplifyText(
-      line.cells.map(cell => (cell.isDoubtful ? '?' : cell.text)).join('  '),
-    ),
-    undefined,
-  );
-  return [
-    ...(trusted.zones.length < zones.length ? (['doubtfulZone'] as const) : []),
-    ...(trusted.datumNames.length < datumNames.length
-      ? (['doubtfulDatum'] as const)
-      : []),
-  ];
-}
-
-/** True if the first row stands under column headings that name no axis. */
-function hasUnknownHeading(
-  {source: {line, index, heading}}: Entry,
+/** Headings are left out: in "Longitud Este Norte", Este heads another column. */
+function getNoteText(
   lines: readonly ScannedLine[],
-): boolean {
-  const above = index > 0 && !heading ? lines[index - 1].line : undefined;
-  return (
-    above !== undefined &&
-    !above.isProse &&
-    above.cells.length === line.cells.length &&
-    (line.cells.length > 1 || /^\w+(?:,\w+)+$/.test(above.cells[0].text))
-  );
-}
-
-function readEntryFlags(
   entries: readonly Entry[],
-  lines: readonly ScannedLine[],
-  isBlurred: boolean,
-): PageFlag[] {
-  const flags: PageFlag[] = isBlurred ? ['blurred'] : [];
-  if (entries.length > 0 && hasUnknownHeading(entries[0], lines)) {
-    flags.push('unknownHeading');
-  }
-  if (entries.some(entry => entry.hasAmbiguousDash)) {
-    flags.push('ambiguousDash');
-  }
-  if (
-    entries.some(
-      entry => entry.unit === 'degrees' && entry.source.heading?.isDoubtful,
+): string {
+  const rowLines = new Set(entries.map(entry => entry.source));
+  const lastRowIndex = entries.at(-1)?.source.index ?? -1;
+  return lines
+    .filter(
+      source =>
+        !rowLines.has(source) &&
+        (source.line.isProse || source.index > lastRowIndex),
     )
-  ) {
-    flags.push('doubtfulHeading');
-  }
-  return flags;
+    .map(getFactText)
+    .join('\n')
+    .toLowerCase();
 }
 
 /** Adds what a page's words say to `earlier`. `lineStatements` is parallel to `lines`. */
@@ -145,12 +55,7 @@ export function readPageFacts(
     `${getFactText(line)}\n${zoneTexts[index]}`.trim(),
   );
   const text = lineTexts.filter(Boolean).join('\n');
-  const flags = earlier.flags.concat(readEntryFlags(entries, lines, isBlurred));
-  if (text === '') {
-    return {...earlier, flags: removeDuplicates(flags), lineStatements: []};
-  }
   const foldedText = text.toLowerCase().replace(/ {2,}/g, ' ');
-  flags.push(...readFlags(foldedText));
   const hemisphere = readStatedHemisphere(text);
   const lineStatements = lineTexts.map(lineText =>
     readStatements(lineText, hemisphere),
@@ -159,34 +64,27 @@ export function readPageFacts(
     earlier,
     ...lineStatements,
   ]);
+  const flags = earlier.flags.concat(
+    isBlurred ? ['blurred'] : [],
+    readFlags(foldedText),
+    readDoubtFlags(lines, lineStatements, entries),
+  );
   const unknownDatumName =
-    datumNames.length === 0
-      ? readUnknownDatumName(text, flags.includes('dutch'))
-      : undefined;
-  const doubtFlags = lines.flatMap((line, index) =>
-    readDoubtFlags(line, lineStatements[index]),
-  );
-  // Headings are left out: in "Longitud Este Norte", Este heads another column.
-  const rowLines = new Set(entries.map(entry => entry.source));
-  const lastRowIndex = entries.at(-1)?.source.index ?? -1;
-  const noteTexts = lineTexts.filter(
-    (_, index) =>
-      !rowLines.has(lines[index]) &&
-      (lines[index].line.isProse || index > lastRowIndex),
-  );
+    datumNames.length === 0 &&
+    readUnknownDatumName(text, flags.includes('dutch'));
+  const notedDirections = readNotedDirections(
+    getNoteText(lines, entries),
+  ).concat(earlier.notedDirections ?? []);
   return {
     zones,
     areas,
-    cornerCount: earlier.cornerCount ?? readCornerCount(foldedText),
-    notedDirections: removeDuplicates([
-      ...(earlier.notedDirections ?? []),
-      ...readNotedDirections(noteTexts.join('\n').toLowerCase()),
-    ]),
     datumNames: unknownDatumName ? [unknownDatumName] : datumNames,
+    cornerCount: earlier.cornerCount ?? readCornerCount(foldedText),
+    notedDirections: removeDuplicates(notedDirections),
     countryCodes: removeDuplicates(
       earlier.countryCodes.concat(findCountryCodes(text)),
     ),
-    flags: removeDuplicates(flags.concat(doubtFlags)),
+    flags: removeDuplicates(flags),
     lineStatements,
   };
 }

@@ -50,7 +50,9 @@ function listPlacements(
   printed: Interpretation,
   countryCodes: readonly string[],
 ): Placement[] {
-  return NEGATIONS.flatMap(negatedAxes =>
+  // A paper that prints one minus would have printed the other.
+  const printsSigns = row.values.some(value => value?.sign);
+  return (printsSigns ? [[]] : NEGATIONS).flatMap(negatedAxes =>
     [false, true].flatMap(isSwapped => {
       const interpretation = {...printed, isSwapped, negatedAxes};
       return negatedAxes.every(axis => isUnsigned(row, axis, interpretation))

@@ -53,6 +53,7 @@ function namesBothColumns({line, mentions}: HeadingLine): boolean {
 function namesOneColumn({line, mentions}: HeadingLine): boolean {
   return (
     !line.isProse &&
+    !containsValue(line.tokens) &&
     !line.tokens.some(
       token =>
         isForeignWord(token) &&

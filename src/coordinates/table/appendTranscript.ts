@@ -1,5 +1,6 @@
 import type {Transcript} from '../../reading/transcript';
-import {mergeStatements, readPageFacts} from '../facts/readPageFacts';
+import {readPageFacts} from '../facts/readPageFacts';
+import {mergeStatements} from '../facts/statements';
 import {assertCornerCount, assertPageSize} from '../limits';
 import {getOpenParcel, removeOverlap} from '../parcel/continueTable';
 import {groupParcels} from '../parcel/groupParcels';
