@@ -1,7 +1,9 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import {EmptyState} from '../../common/EmptyState';
 import {IconButton} from '../../common/IconButton';
 import {Screen} from '../../common/Screen';
 import {useLayoutSize} from '../../common/useLayoutSize';
@@ -26,6 +28,7 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
   };
   const {t} = useTranslation();
   const uri = usePhotoUri(photo);
+  const [isMissing, setIsMissing] = useState(false);
   const {size, onLayout} = useLayoutSize();
   const scale = size
     ? FIT_FRACTION *
@@ -39,6 +42,14 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
     height: scale * region.height,
   };
 
+  // Android's cloud backup restores claims without their photos.
+  if (isMissing) {
+    return (
+      <Screen title={t('review.photo.title')}>
+        <EmptyState icon="image-outline" title={t('review.photo.missing')} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('review.photo.title')}>
       <GestureDetector gesture={gesture}>
@@ -55,6 +66,7 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
                 rect={{left: 0, top: 0, width, height}}
                 region={region}
                 scale={scale}
+                onError={() => setIsMissing(true)}
               />
             )}
             {rowRegion && <View style={[styles.outline, outlineSize]} />}

@@ -9,10 +9,11 @@ interface Props {
   region: PageRegion;
   /** Points per page pixel. */
   scale: number;
+  onError?: () => void;
 }
 
 /** Draws the image so that `region` is upright at the centre of the parent view. */
-export function RegionImage({uri, rect, region, scale}: Props) {
+export function RegionImage({uri, rect, region, scale, onError}: Props) {
   const {left, top, width, height} = rect;
   // The layout size is the pixel size, because the platforms decode to fit the layout.
   const geometry = {
@@ -33,6 +34,7 @@ export function RegionImage({uri, rect, region, scale}: Props) {
       source={{uri}}
       // Android otherwise halves an image over 2048 pixels.
       resizeMethod="none"
+      onError={onError}
       fadeDuration={0}
       style={[styles.image, geometry]}
     />

@@ -112,6 +112,7 @@ export const review = {
   },
   photo: {
     title: 'The paper',
+    missing: 'This photo is not on this phone',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },

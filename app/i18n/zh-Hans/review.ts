@@ -109,6 +109,7 @@ export const review: typeof english = {
   },
   photo: {
     title: '原件',
+    missing: '本机上没有这张照片',
     zoomIn: '放大',
     zoomOut: '缩小',
   },
