@@ -14,6 +14,7 @@ function createNodeTileSource(rootDirectory: string): TileSource {
       const response = await new Promise<IncomingMessage>((resolve, reject) =>
         get(url, {signal}, resolve).on('error', reject),
       ).then(readResponse);
+      signal.throwIfAborted();
       // Synchronous, as the phone's library writes on the thread that receives.
       const targetPath = join(rootDirectory, path);
       mkdirSync(dirname(targetPath), {recursive: true});
