@@ -10,6 +10,7 @@ import {
   selectCurrentPacks,
   selectOfflineStatus,
 } from '../../src/redux/packsSlice';
+import {verifyPacks} from '../../src/redux/packVerification';
 import {updateSettings} from '../../src/redux/settingsSlice';
 import {startTestStore} from '../support/testStore';
 import {
@@ -95,6 +96,23 @@ test('one failed tile keeps the claim partial until Retry fetches it', async () 
     failedCount: 0,
     failure: undefined,
   });
+  expect(getStatus()).toBe('ready');
+});
+
+test('a failed pack completes at verification once another has fetched its tile', async () => {
+  const sharedTile = getTileAt(CLAIM_CENTER, 15);
+  device.setFault(
+    tile => isSameTile(tile, sharedTile),
+    response => {
+      device.resetServer();
+      response.writeHead(500).end();
+    },
+  );
+  await downloadRoute(store, claim);
+  expect(getPackStates(store)).toEqual(['failed', 'complete']);
+
+  await store.dispatch(verifyPacks(getPackIds(store)));
+
   expect(getStatus()).toBe('ready');
 });
 

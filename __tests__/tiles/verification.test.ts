@@ -79,6 +79,22 @@ test('a repair downloads only the missing tile', async () => {
   expect(getPackStates(store)).toEqual(['complete', 'complete']);
 });
 
+describe('a lost tile that two packs share', () => {
+  beforeEach(async () => {
+    rmSync(device.getFilePath(getTileAt(CLAIM_CENTER, 15)));
+    await store.dispatch(repairPacks(getPackIds(store).slice(0, 1)));
+    await waitUntilIdle(store);
+  });
+
+  test('makes the other pack stale when one is repaired', () => {
+    expect(getPackStates(store)).toEqual(['complete', 'stale']);
+  });
+
+  test('completes the other pack at its next verification', async () => {
+    expect(await verifyAllPacks()).toEqual(['complete', 'complete']);
+  });
+});
+
 describe('after a restart', () => {
   test('the claim is ready only once the disk is checked', async () => {
     const restartedStore = await startTestStore(device.services);

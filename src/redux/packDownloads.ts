@@ -1,7 +1,7 @@
 import type {Claim} from '../claims/claim';
 import type {LatLng} from '../geo/types';
 import {computeClaimCentroid} from '../tiles/geometry/claimGeometry';
-import {isPackUnfinished, MAX_PACK_TILE_COUNT} from '../tiles/pack';
+import {isPackUnfinished, MAX_PACK_TILE_COUNT, NO_FAILURE} from '../tiles/pack';
 import type {PackPlan, TilePack} from '../tiles/pack';
 import {planClaimPack, planLowerZoom, planRoutePack} from '../tiles/planPacks';
 import {findRoute} from '../tiles/routing/findRoute';
@@ -9,12 +9,6 @@ import {processPackQueue} from './packQueue';
 import {addPackRecords, updatePackRecord} from './packRecords';
 import {selectCurrentPacks, selectPack} from './packsSlice';
 import type {AppThunk, RootState, ThunkContext} from './store';
-
-const NO_FAILURE = {
-  failedCount: 0,
-  failure: undefined,
-  availableZoom: undefined,
-};
 
 interface RouteDownloadRequest {
   claim: Claim;

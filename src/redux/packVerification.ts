@@ -2,6 +2,7 @@ import {inspectPack} from '../tiles/download/downloadPack';
 import {getTileKey} from '../tiles/geometry/tile';
 import {listViewTiles} from '../tiles/geometry/viewTiles';
 import type {CameraView} from '../tiles/geometry/viewTiles';
+import {NO_FAILURE} from '../tiles/pack';
 import type {TilePack} from '../tiles/pack';
 import type {TileStore} from '../tiles/storage/tileStore';
 import {retryPacks} from './packDownloads';
@@ -10,6 +11,7 @@ import {
   packVerified,
   selectPack,
   selectPackCount,
+  selectPacks,
   tilesChanged,
 } from './packsSlice';
 import type {AppThunk} from './store';
@@ -23,6 +25,17 @@ async function countStoredTiles(pack: TilePack, store: TileStore) {
   }
 }
 
+function getVerifiedState(
+  {state}: TilePack,
+  missingCount: number,
+): TilePack['state'] {
+  // A pending pack is left to the queue, which waits for a running deletion.
+  if (missingCount === 0 && state !== 'pending') {
+    return 'complete';
+  }
+  return state === 'complete' ? 'stale' : state;
+}
+
 function verifyPack(pack: TilePack): AppThunk {
   return async (dispatch, getState, {tiles}) => {
     const counts = await countStoredTiles(pack, tiles.store);
@@ -30,14 +43,14 @@ function verifyPack(pack: TilePack): AppThunk {
       return;
     }
     const missingCount = counts.tileCount - counts.doneCount;
-    const isStale = pack.state === 'complete' && missingCount > 0;
     if (counts.doneCount < pack.doneCount) {
       dispatch(tilesChanged());
     }
     await dispatch(
       updatePackRecord(pack.id, {
         ...counts,
-        state: isStale ? 'stale' : pack.state,
+        ...(missingCount === 0 && NO_FAILURE),
+        state: getVerifiedState(pack, missingCount),
         failedCount: pack.state === 'failed' ? missingCount : 0,
       }),
     );
@@ -46,7 +59,8 @@ function verifyPack(pack: TilePack): AppThunk {
 
 /**
  * Recounts each pack's tiles on disk. A complete pack with a missing or
- * wrong-sized file becomes stale. Never rejects.
+ * wrong-sized file becomes stale, and a pack that lacks nothing becomes
+ * complete. Never rejects.
  */
 export function verifyPacks(packIds: string[]): AppThunk {
   return async (dispatch, getState) => {
@@ -67,7 +81,12 @@ export function repairPacks(packIds: string[]): AppThunk<Promise<string[]>> {
     const staleIds = packIds.filter(
       packId => selectPack(getState(), packId)?.state === 'stale',
     );
-    await dispatch(retryPacks(staleIds));
+    if (staleIds.length > 0) {
+      // Packs overlap, so the lost tile may belong to others too.
+      const allIds = selectPacks(getState()).map(pack => pack.id);
+      await dispatch(verifyPacks(allIds.filter(id => !packIds.includes(id))));
+      await dispatch(retryPacks(staleIds));
+    }
     return staleIds;
   };
 }

@@ -48,6 +48,13 @@ const tilePackSchema = packPlanSchema.extend({
 export type TilePack = z.infer<typeof tilePackSchema>;
 export type PackFailure = NonNullable<TilePack['failure']>;
 
+/** The changes that clear a pack's failure. */
+export const NO_FAILURE = {
+  failedCount: 0,
+  failure: undefined,
+  availableZoom: undefined,
+};
+
 export const packCollection: Collection<TilePack> = {
   name: 'pack',
   schema: tilePackSchema,
