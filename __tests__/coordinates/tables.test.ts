@@ -45,6 +45,7 @@ describe('layouts', () => {
         'Reference: PL 2/345',
         ROW_4,
       ].join('\n'),
+      'dot leaders': formatRows('{n} ........ {lat} ........ {lng}'),
       'side by side': `${ROW_1}\t${ROW_3}\n${ROW_2}\t${ROW_4}`,
       'two corners a line': `${ROW_1}\t${ROW_2}\n${ROW_3}\t${ROW_4}`,
       'from and to': SQUARE_ROWS.map(
@@ -170,6 +171,11 @@ describe('prose', () => {
     'thencetoPoint{letter}atlongitude{lng}Wandlatitude{lat}N;',
   ])('reads %j', template => {
     expectCleanSquare(deriveText(formatRows(template, SQUARE_DMS)));
+  });
+
+  test('flags a corner that is given by one coordinate', () => {
+    const text = `${formatRows('thence along the boundary to {lat}N {lng}W', SQUARE_DMS.slice(0, 3), ', ')}, thence to longitude 55°12'00"W.`;
+    expect(getWarningKinds(deriveText(text))).toEqual(['unparsed']);
   });
 
   test('flags a landmark before the first corner', () => {

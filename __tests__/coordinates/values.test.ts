@@ -48,6 +48,7 @@ test.each([
   [`5°12'60"`, 'subdivision'],
   [`5.5°12'`, 'subdivision'],
   [`5°30"`, 'subdivision'],
+  [`5°12'30.1.5"`, 'subdivision'],
   ['91', 'range'],
   ['-5.2 N', 'conflict'],
   ['5,20,83', 'notation'],

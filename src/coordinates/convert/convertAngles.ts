@@ -2,12 +2,7 @@ import type {Corner, Interpretation, ParseError} from '../derivationTypes';
 import {shiftToWgs84} from '../grid/projection';
 import type {Direction, GeoAxis} from '../tableSchema';
 import type {ParsedRow} from './parseRow';
-import {
-  findRowDirection,
-  getFirstAxis,
-  getLayout,
-  getValueIndex,
-} from './rowLayout';
+import {findRowDirection, getFirstAxis, getLayout} from './rowLayout';
 
 const MAX_DEGREES = {lat: 90, lng: 180};
 
@@ -34,10 +29,10 @@ function getColumnSign(
 
 function readDegrees(
   parsed: ParsedRow,
+  valueIndex: number,
   axis: GeoAxis,
   interpretation: Interpretation,
 ): number | ParseError {
-  const valueIndex = getValueIndex(parsed, axis, interpretation);
   const value = parsed.values[valueIndex];
   if (!value?.angle) {
     return parsed.row.values[valueIndex].trim() === '' ? 'missing' : 'notation';
@@ -74,17 +69,19 @@ export function convertAngles(
   parsed: ParsedRow,
   interpretation: Interpretation,
 ): Corner {
+  const axes: [GeoAxis, GeoAxis] =
+    getFirstAxis(parsed, interpretation) === 'lat'
+      ? ['lat', 'lng']
+      : ['lng', 'lat'];
   const corner: Corner = {
     lat: null,
     lng: null,
     format: detectFormat(parsed),
-    axes:
-      getFirstAxis(parsed, interpretation) === 'lat'
-        ? ['lat', 'lng']
-        : ['lng', 'lat'],
+    axes,
   };
-  for (const axis of ['lat', 'lng'] as const) {
-    const result = readDegrees(parsed, axis, interpretation);
+  for (let valueIndex = 0; valueIndex < axes.length; valueIndex++) {
+    const axis = axes[valueIndex];
+    const result = readDegrees(parsed, valueIndex, axis, interpretation);
     if (typeof result === 'number') {
       corner[axis] = result;
     } else {

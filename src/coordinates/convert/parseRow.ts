@@ -67,7 +67,9 @@ export function parseRow(row: CornerRow): ParsedRow {
   return {
     row,
     values: [first, second],
-    unit: detectUnit([first, second].filter(value => value !== null)),
+    unit: pair
+      ? 'degrees'
+      : detectUnit([first, second].filter(value => value !== null)),
     firstAxis: detectFirstAxis(first, second),
   };
 }

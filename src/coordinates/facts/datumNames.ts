@@ -20,6 +20,8 @@ export const DATUM_SPELLINGS: Record<string, string[]> = {
     'dgn 95',
     'srgi',
     'nad 83',
+    'north american datum 1983',
+    'north american datum of 1983',
     'gda 94',
     'gda 2020',
     'regven',

@@ -34,6 +34,7 @@ function skipSeparators(tokens: readonly Token[], start: number): number {
   while (
     index < tokens.length &&
     index < start + MAX_GAP_TOKEN_COUNT &&
+    tokens[index].type !== 'number' &&
     isSeparator(tokens[index])
   ) {
     index++;
@@ -128,7 +129,10 @@ export function findPairCandidates(
       const [{start}, {end}] = values;
       const score =
         notationScore +
-        AXIS_WORD_SCORES[values.filter(value => value.axis).length] +
+        AXIS_WORD_SCORES[
+          Number(values[0].axis !== undefined) +
+            Number(values[1].axis !== undefined)
+        ] +
         scorePlacement(tokens, start, end) -
         (resemblesBearing(first) && values[0].axis === 'lng'
           ? BEARING_PENALTY

@@ -19,12 +19,14 @@ function classifyDash(
   tokens: readonly Token[],
   start: number,
 ): ValueCandidate['dash'] {
-  if (start === 0 || !'-~_'.includes(tokens[start - 1].text)) {
-    return undefined;
-  }
-  if (tokens[start - 1].text !== '-') {
-    // A faint minus is misread as one of these.
-    return 'detached';
+  const previousText = start > 0 ? tokens[start - 1].text : '';
+  if (previousText !== '-') {
+    // A faint minus is misread as ~ or _, and spreadsheets put negatives in brackets.
+    const mayBeMinus =
+      previousText === '~' ||
+      previousText === '_' ||
+      (previousText === '(' && tokens[start + 1]?.text === ')');
+    return mayBeMinus ? 'detached' : undefined;
   }
   const {gap} = tokens[start - 1];
   const before = start > 1 ? tokens[start - 2] : undefined;

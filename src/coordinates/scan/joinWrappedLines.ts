@@ -2,7 +2,12 @@ import {readMark} from '../value/readMarkedAngles';
 import type {Token} from '../value/token';
 import {countDigits, createLine, isBlankLine} from './line';
 import type {Line} from './line';
-import {isConjunction, isCornerWord, isFiller} from './vocabulary';
+import {
+  isConjunction,
+  isCornerWord,
+  isDestinationWord,
+  isFiller,
+} from './vocabulary';
 
 function endsSentence({tokens}: Line): boolean {
   const lastIndex = tokens.length - 1;
@@ -47,7 +52,9 @@ function continuesPhrase(previous: Line, {tokens, cells}: Line): boolean {
   const endsOpen =
     closesBracket ||
     (/^[a-z]{2}/.test(last.text) &&
-      (isConjunction(last) || isCornerWord(last) || isFiller(last)));
+      [isConjunction, isCornerWord, isDestinationWord, isFiller].some(isKind =>
+        isKind(last),
+      ));
   return (
     endsOpen ||
     (startsWithSuffix &&

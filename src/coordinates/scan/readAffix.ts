@@ -65,7 +65,10 @@ function readAffix(
   let hasAxisName = false;
   for (
     let count = 0, index = firstIndex;
-    count < MAX_TOKEN_COUNT && index >= 0 && index < tokens.length;
+    count < MAX_TOKEN_COUNT &&
+    index >= 0 &&
+    index < tokens.length &&
+    tokens[index].type !== 'number';
     count++, index += step
   ) {
     const word = getAxisWord(tokens, index);

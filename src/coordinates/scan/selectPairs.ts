@@ -25,14 +25,16 @@ export function isSelfEvident({
   line,
   start,
 }: PairCandidate): boolean {
-  const hasAxisWords = values.every(value => value.axis);
+  const hasAxisWords =
+    values[0].axis !== undefined && values[1].axis !== undefined;
   if (unit === 'metres') {
     return hasAxisWords || readZone(line.tokens, start - 2) !== undefined;
   }
-  const scores = values.map(value => scoreAngle(value.numeral));
   return hasAxisWords
-    ? Math.max(...scores) > 0
-    : Math.min(...scores) >= MIN_DISTINCTIVE_ANGLE_SCORE;
+    ? values.some(({numeral}) => scoreAngle(numeral) > 0)
+    : values.every(
+        ({numeral}) => scoreAngle(numeral) >= MIN_DISTINCTIVE_ANGLE_SCORE,
+      );
 }
 
 function isGridPair({values}: PairCandidate): boolean {

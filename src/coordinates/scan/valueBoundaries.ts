@@ -19,13 +19,13 @@ export function canStartValue(
   tokens: readonly Token[],
   start: number,
 ): boolean {
-  if (start === 0) {
+  if (start === 0 || tokens[start - 1].axisWord) {
     return true;
   }
   const previous = tokens[start - 1];
   const isMisread =
     NOISE_PATTERN.test(previous.text) ||
-    (!previous.axisWord && DIGIT_LOOKALIKE_PATTERN.test(previous.text));
+    DIGIT_LOOKALIKE_PATTERN.test(previous.text);
   if (isMisread && tokens[start].gap === 'none') {
     return false;
   }
@@ -38,7 +38,10 @@ export function canStartValue(
 
 /** True if minutes or seconds are left over after `end`, as in `48'5 9"` and `42'0S"`. */
 function leavesFragment(tokens: readonly Token[], end: number): boolean {
-  const mark = tokens[end + 1]?.gap === 'none' && readMark(tokens, end + 1);
+  const mark =
+    end + 1 < tokens.length &&
+    tokens[end + 1].gap === 'none' &&
+    tokens[end + 1].mark;
   const isCutShort =
     tokens[end].type === 'number' ||
     (tokens[end - 1].type === 'number' && tokens[end].gap === 'none');
@@ -76,6 +79,9 @@ export function canEndValue(
     return true;
   }
   const next = tokens[end];
+  if (next.text === ',' || (next.axisWord && notation === 'marked')) {
+    return true;
+  }
   if (isMetreUnit(next)) {
     return notation === 'metres';
   }

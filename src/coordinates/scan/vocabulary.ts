@@ -54,3 +54,8 @@ export const isParcelWord = createMatcher(
 export const isNumberSign = createMatcher(
   'n° n.° no nr num numero number nomor . : # ~ " \' ( « -',
 );
+
+/** Precedes the place that a boundary runs to. */
+export const isDestinationWord = createMatcher(
+  'to tot jusqu hasta ate sampai 至',
+);

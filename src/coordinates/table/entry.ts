@@ -75,6 +75,18 @@ function readRawText([first, second]: PlacedValue[]): string {
     : joinTokens(line.tokens, first.value.start, second.value.end);
 }
 
+/** True for `50 34'`, which is how 5°34' copies when its mark is a raised zero. */
+function mayUseZeroAsDegreeMark({
+  source: {line},
+  value: {numeral},
+}: PlacedValue): boolean {
+  return (
+    numeral.notation === 'marked' &&
+    line.tokens[numeral.start].text.endsWith('0') &&
+    line.tokens[numeral.start + 1].type === 'number'
+  );
+}
+
 export function createEntry(
   first: PlacedValue,
   second: PlacedValue,
@@ -99,9 +111,11 @@ export function createEntry(
     ],
     unit,
     layout: readLayout(parts, unit),
-    isDoubtful: parts.some(({source, value}) =>
-      getRangeCells(source.line, value).some(cell => cell.isDoubtful),
-    ),
+    isDoubtful:
+      parts.every(mayUseZeroAsDegreeMark) ||
+      parts.some(({source, value}) =>
+        getRangeCells(source.line, value).some(cell => cell.isDoubtful),
+      ),
     hasAmbiguousDash:
       first.value.hasAmbiguousDash || second.value.hasAmbiguousDash,
   };

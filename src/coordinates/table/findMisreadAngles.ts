@@ -36,7 +36,8 @@ export function findMisreadAngles(
   const startsLikeSample = (index: number) =>
     tokens[index + 1]?.text === '°' &&
     samples.some(
-      ({magnitude}) => Math.floor(magnitude) === Number(tokens[index].text),
+      ({magnitude}) =>
+        Math.abs(Math.floor(magnitude) - Number(tokens[index].text)) <= 1,
     ) &&
     !tokens.slice(Math.max(0, index - 4), index).some(isBearingWord);
   const isUnreadable = (index: number) =>

@@ -1,6 +1,6 @@
 import {splitWhere} from '../collections';
 import {formatScannedValue, getSignedMagnitude} from '../scan/attachAffixes';
-import {isCornerWord} from '../scan/vocabulary';
+import {isCornerWord, isDestinationWord} from '../scan/vocabulary';
 import type {Numeral} from '../value/numeral';
 import {createEntry, createUnreadEntry} from './entry';
 import type {Entry} from './entry';
@@ -27,6 +27,13 @@ function areOnSameAxis(a: LoneValue, b: LoneValue): boolean {
   );
 }
 
+/** True for "thence east to longitude 118°25'", which gives half of a new corner. */
+function isDestination({source, lead}: LoneValue): boolean {
+  return source.line.tokens
+    .slice(Math.max(lead.start, lead.end - 3), lead.end)
+    .some(isDestinationWord);
+}
+
 function canPair(first: LoneValue, second: LoneValue): boolean {
   const {source, lead} = second;
   if (
@@ -48,6 +55,7 @@ function canPair(first: LoneValue, second: LoneValue): boolean {
   return (
     !namesNewCorner &&
     !isPairBetween &&
+    !(isDestination(first) && isDestination(second)) &&
     getUnit(first) === getUnit(second) &&
     !areOnSameAxis(first, second)
   );
@@ -142,7 +150,8 @@ export function pairLoneValues(
     .filter(
       loneValue =>
         !knownMagnitudes.has(loneValue.value.numeral.magnitude) ||
-        !loneValue.value.axis,
+        !loneValue.value.axis ||
+        isDestination(loneValue),
     )
     .filter(loneValue => mayBeHalfOfCorner(loneValue, numerals.slice(0, 2)));
   return [...entries, ...halves.map(createHalfEntry)];

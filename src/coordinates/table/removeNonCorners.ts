@@ -71,7 +71,7 @@ function isPossiblyNoCorner(
   const hasOtherName =
     seriesPosition === 'outside' &&
     !line.isProse &&
-    /[A-Za-z]\.?[A-Za-z]/.test(label);
+    /^[A-Za-z]\.?[A-Za-z]/.test(label);
   return hasOtherName || (isOutsideTable && seriesPosition !== 'member');
 }
 

@@ -8,6 +8,14 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const ALIGNED_CELL_PATTERN = /(\s{2,})/;
 const QUOTED_CSV_PATTERN = /^"[^"]*",|,"[^"]*"$/;
 
+/** Removes Markdown bold and dot leaders, and restores a spelt-out degree mark. */
+function removeMarkup(text: string): string {
+  return text
+    .replace(/\*\*/g, '')
+    .replace(/\.{4,}/g, '  ')
+    .replace(/\(degrees?\)|&deg;/g, '°');
+}
+
 function chooseDelimiter(
   line: string,
   csvFieldCount: number | undefined,
@@ -54,7 +62,7 @@ function splitCells(
  */
 export function transcribeText(text: string): Transcript {
   assertTextSize(text);
-  const lines = text.replace(/\*\*/g, '').split(LINE_BREAK_PATTERN);
+  const lines = removeMarkup(text).split(LINE_BREAK_PATTERN);
   const csvFieldCount = detectCsvFieldCount(lines);
   return {
     lines: lines.map(line => ({

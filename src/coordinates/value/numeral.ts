@@ -31,6 +31,8 @@ export const METRES_PER_DEGREE = 111_200;
 export const MIN_GRID_VALUE_M = 10_000;
 export const MIN_EASTING_M = 100_000;
 
+const ZERO_CHAR_CODE = 0x30;
+const MAX_EXACT_DIGIT_COUNT = 15;
 const PARTS_PER_DEGREE = [1, 60, 3600];
 
 export function isInteger(text: string): boolean {
@@ -45,8 +47,27 @@ export function countIntegerDigits(text: string): number {
   return count;
 }
 
-export function isDigit(charCode: number): boolean {
-  return charCode >= 0x30 && charCode <= 0x39;
+function isDigit(charCode: number): boolean {
+  return charCode >= ZERO_CHAR_CODE && charCode <= ZERO_CHAR_CODE + 9;
+}
+
+/** Equals `Number(text)` with a point at `markIndex`, at a fraction of its cost. */
+function parseDecimal(text: string, markIndex: number): number {
+  if (text.length > MAX_EXACT_DIGIT_COUNT) {
+    return Number(text.replace(',', '.'));
+  }
+  let mantissa = 0;
+  let divisor = 1;
+  for (let index = 0; index < text.length; index++) {
+    if (index !== markIndex) {
+      const charCode = text.charCodeAt(index);
+      mantissa = isDigit(charCode)
+        ? mantissa * 10 + (charCode - ZERO_CHAR_CODE)
+        : NaN;
+      divisor *= index > markIndex ? 10 : 1;
+    }
+  }
+  return mantissa / divisor;
 }
 
 /** Builds an angle from the text of its degrees, minutes and seconds. */
@@ -61,9 +82,7 @@ export function createAngle(
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index];
     const digitCount = countIntegerDigits(part);
-    const value = Number(
-      part.startsWith(',', digitCount) ? part.replace(',', '.') : part,
-    );
+    const value = parseDecimal(part, digitCount);
     const followsFraction = decimalCount > 0;
     const isValid =
       index === 0 || (value < 60 && digitCount <= 2 && !followsFraction);

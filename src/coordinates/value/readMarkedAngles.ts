@@ -83,7 +83,10 @@ function readPart(tokens: readonly Token[], index: number): Part {
       end: index + (isDecimalMark(tokens[index + 2]) ? 3 : 2),
     };
   }
-  const fractionIndex = findFractionIndex(tokens, index + 2, mark);
+  const fractionIndex =
+    index + 2 < tokens.length
+      ? findFractionIndex(tokens, index + 2, mark)
+      : undefined;
   return fractionIndex !== undefined && isInteger(text)
     ? {
         text: `${text}.${tokens[fractionIndex].text}`,
@@ -143,7 +146,10 @@ export function readMarkedAngles(
     return [];
   }
   const seconds = minutes && readNextPart(tokens, minutes);
-  const parts = [degrees, minutes, seconds].filter(part => part !== undefined);
+  const parts = minutes ? [degrees, minutes] : [degrees];
+  if (seconds) {
+    parts.push(seconds);
+  }
   const lastPart = parts[parts.length - 1];
   const angles = [createMarkedAngle(parts, start)];
   if (!lastPart.mark && tokens[lastPart.end - 1].gap !== 'none') {

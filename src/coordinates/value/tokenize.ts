@@ -1,10 +1,10 @@
 import {findAxisWord} from './axisWords';
 import {normalizeText} from './normalizeText';
-import {isDigit} from './numeral';
 import {splitRunOnWord} from './splitRunOnWord';
 import {createToken} from './token';
 import type {Token} from './token';
 
+const CHAR_CODES = {space: 0x20, zero: 0x30, nine: 0x39, firstLetter: 0x41};
 const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏ';
 const NUMBER_PATTERN = /\d+(?:[.,]\d+)*/y;
 const WORD_FORMS = [
@@ -95,16 +95,18 @@ function appendCellTokens(
   let index = 0;
   while (index < text.length) {
     const character = text[index];
-    if (character <= ' ') {
+    const charCode = text.charCodeAt(index);
+    if (charCode <= CHAR_CODES.space) {
       gap = gap === 'cell' ? 'cell' : 'space';
       index++;
       continue;
     }
-    const number = isDigit(text.charCodeAt(index))
-      ? matchAt(NUMBER_PATTERN, text, index)
-      : '';
+    const number =
+      charCode >= CHAR_CODES.zero && charCode <= CHAR_CODES.nine
+        ? matchAt(NUMBER_PATTERN, text, index)
+        : '';
     const word =
-      character >= 'A' && character !== '°'
+      charCode >= CHAR_CODES.firstLetter && character !== '°'
         ? matchAt(WORD_PATTERN, text, index)
         : '';
     if (number) {
@@ -121,7 +123,9 @@ function appendCellTokens(
 
 export function tokenizeCells(cellTexts: readonly string[]): Token[] {
   const tokens: Token[] = [];
-  cellTexts.forEach((text, index) => appendCellTokens(tokens, text, index));
+  for (let index = 0; index < cellTexts.length; index++) {
+    appendCellTokens(tokens, cellTexts[index], index);
+  }
   return tokens;
 }
 

@@ -2,7 +2,7 @@ import type {LatLng} from '../../geo/types';
 import type {ParsedRow} from '../convert/parseRow';
 import type {Interpretation} from '../derivationTypes';
 import {SURINAME_TM_ZONE_ID, convertToGrid} from '../grid/projection';
-import {getZoneNumber} from '../grid/zones';
+import {getZoneNumber, isUtmRange} from '../grid/zones';
 import type {PageFacts} from '../tableSchema';
 import type {Numeral} from '../value/numeral';
 import {METRES_PER_DEGREE} from '../value/numeral';
@@ -54,6 +54,13 @@ export function measureMismatchM(
       value.angle.magnitude <= 180,
   );
   const checkMetres = checkValues.map(value => value?.metres?.magnitude ?? NaN);
+  const [firstM, secondM] = checkMetres;
+  const isOtherGrid =
+    facts.flags.includes('otherGrid') ||
+    !(isUtmRange(firstM, secondM) || isUtmRange(secondM, firstM));
+  if (!isAngular && isOtherGrid) {
+    return null;
+  }
   const distanceM = isAngular
     ? METRES_PER_DEGREE *
       measureOffset(

@@ -58,7 +58,7 @@ export function findNumberingWarnings(rows: readonly CornerRow[]): Warning[] {
     return [];
   }
   const numberedRows = parseLabels(rows.map(row => row.label)).flatMap(
-    (label, index) => (label ? [{...label, row: rows[index], index}] : []),
+    (label, index) => (label ? [{row: rows[index], index, ...label}] : []),
   );
   return [...groupBy(numberedRows, ({series}) => series).values()]
     .map(series => series.sort((a, b) => a.ordinal - b.ordinal))
