@@ -1,11 +1,12 @@
 import type {ImageSize} from '../../../src/reading/device';
+import {fetchResource} from './fetchResource';
 
 /** Decodes an image, with its EXIF orientation applied, onto a white canvas. */
 export async function drawImage(
   uri: string,
   getTargetSize: (sourceSize: ImageSize) => ImageSize,
 ): Promise<CanvasRenderingContext2D> {
-  const response = await fetch(uri);
+  const response = await fetchResource(uri);
   const bitmap = await createImageBitmap(await response.blob());
   const {width, height} = getTargetSize(bitmap);
   const canvas = document.createElement('canvas');
