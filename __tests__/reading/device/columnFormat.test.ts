@@ -14,6 +14,18 @@ describe('applyFormat', () => {
     ['a degree mark read as 0', `5013'22,7"`, DMS_COLUMN, `5°13'22,7"`],
     ['a speck between digits', `5°1.3'22,7"`, DMS_COLUMN, `5°13'22,7"`],
     ['a lost decimal mark', '-996012', DECIMAL_COLUMN, '-9.96012'],
+    [
+      'a decimal mark that most cells lost',
+      '6916971',
+      ['6916971', '6934273', '6930351', '691906.9', '690903.0'],
+      '691697.1',
+    ],
+    [
+      'marks that most cells lost',
+      '21003.0',
+      ['21003.0', '20955.8', '20941.2', `2°09'31.1"`, `2°09'20.4"`],
+      `2°10'03.0"`,
+    ],
     ['a 0 read as O', '9.9601O', DECIMAL_COLUMN, '9.96010'],
     ['a hemisphere O read as 0', `7°15'12"0`, HEMISPHERE_COLUMN, `7°15'12"O`],
     ['a column of zeros read as o', 'o', ['o', 'o', '0'], '0'],

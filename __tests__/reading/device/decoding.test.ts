@@ -140,6 +140,14 @@ describe('applyInkEvidence', () => {
     );
   });
 
+  test('restores a degree mark that the recognizer skipped', () => {
+    const {glyphs} = applyShapes(
+      [DIGIT, RING, DIGIT, DIGIT, RING],
+      ['5', '', '2', '7', "'"],
+    );
+    expect(joinGlyphs(glyphs)).toBe("5°27'");
+  });
+
   test('keeps a 0 of full height', () => {
     expect(joinGlyphs(applyShapes([DIGIT, DIGIT], ['5', '0']).glyphs)).toBe(
       '50',

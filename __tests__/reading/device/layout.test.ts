@@ -1,4 +1,7 @@
-import {groupIntoLines} from '../../../src/reading/device/layout/lines';
+import {
+  arrangeLines,
+  groupIntoLines,
+} from '../../../src/reading/device/layout/lines';
 import {flattenPage} from '../../../src/reading/device/layout/pageLayout';
 import {getCenterX} from '../../../src/reading/device/layout/textBox';
 import type {TextBox} from '../../../src/reading/device/layout/textBox';
@@ -43,4 +46,20 @@ describe.each<[string, (point: Vector) => Vector]>([
     const xs = flattenTable(distortPoint).map(line => getCenterX(line[0]));
     expect(Math.max(...xs) - Math.min(...xs)).toBeLessThan(5);
   });
+});
+
+test('gives each row its part of a box that spans several rows', () => {
+  const createBox = (left: number, y: number, height: number) => ({
+    left,
+    right: left + 30,
+    height,
+    centerline: [{x: left + 15, y}],
+  });
+  const cells = [0, 32, 64].map(y => createBox(300, y, 18));
+  const lines = arrangeLines([createBox(0, 32, 82), ...cells], 3);
+  expect(lines.map(line => line.map(box => box.centerline[0].y))).toEqual([
+    [0, 0],
+    [32, 32],
+    [64, 64],
+  ]);
 });

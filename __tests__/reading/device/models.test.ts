@@ -93,6 +93,17 @@ test('reads short symmetric cells', async () => {
   expect(getTexts(await readRows({}, rows))).toEqual(rows);
 });
 
+test('does not read a heading of lone marks as digits', async () => {
+  const rows = [
+    ['No.', '°', '"'],
+    ['1', '115', '47.25'],
+    ['2', '114', '13.50'],
+    ['3', '116', '29.75'],
+  ];
+  const [heading] = getTexts(await readRows({}, rows));
+  expect(heading.join('')).toMatch(/^No\D*$/);
+});
+
 test('reads a faded last row', async () => {
   const overlay = coverRow(4, 0, 1600, 'fill="white" opacity="0.82"');
   expect(getTexts(await readRows({overlay}))).toEqual(ROWS);
@@ -113,6 +124,29 @@ test('doubts a row whose last digits are erased', async () => {
 test('doubts a row with an erased cell', async () => {
   const overlay = coverRow(3, COLUMN_XS[1], 200, 'fill="white"');
   expect(listDoubtfulRows(await readRows({overlay}))).toEqual([3]);
+});
+
+test('doubts the cells that the edge of the photo cuts off', async () => {
+  const overlay = [1, 2, 3, 4]
+    .map(
+      row =>
+        `<text x="1505" y="${getRowCenterY(row)}" dy="0.36em">55.12${row}45</text>`,
+    )
+    .join('');
+  expect(listDoubtfulRows(await readRows({overlay}))).toEqual([1, 2, 3, 4]);
+});
+
+test('reads white headings on a dark band', async () => {
+  const overlay =
+    '<rect x="280" y="65" width="1000" height="50" fill="white" style="mix-blend-mode:difference"/>';
+  expect(getTexts(await readRows({overlay}))).toEqual(ROWS);
+});
+
+test('reads a long line of a sideways page to its end', async () => {
+  const title =
+    'The corners of this licence are given in metres in UTM zone 21';
+  const [[text]] = getTexts(await readRows({rotationDeg: 90}, [[title]]));
+  expect(text).toMatch(/^The.*21$/);
 });
 
 test('reports a blurred page', async () => {

@@ -14,8 +14,8 @@ function sampleRow(fromX: number, y: number, count: number): number[] {
   return [...target];
 }
 
-test('interpolates between pixels', () => {
-  expect(sampleRow(0.5, 1, 3)).toEqual([15, 25, 35]);
+test('takes the pixel under each point', () => {
+  expect(sampleRow(0.5, 1, 3)).toEqual([10, 20, 30]);
 });
 
 test('repeats the edge where a line leaves the image', () => {

@@ -1,12 +1,12 @@
-import type {PageSurface} from './ink/crop';
-import {getHeight} from './ink/inkMap';
-import {findSegments} from './ink/segments';
+import {isClipped} from './ink/clipping';
+import {findLineSegments} from './ink/lineSegments';
+import {findSegments, getAspectRatio} from './ink/segments';
 import type {Segment} from './ink/segments';
 import {getWidth} from './layout/textBox';
 import type {TextBox} from './layout/textBox';
 import {sortBy} from './math/statistics';
+import type {PageSurface} from './pageSource';
 import type {Recognize} from './recognition/recognizer';
-import {VIEWS} from './recognition/views';
 import type {View} from './recognition/views';
 import {judgeReadings} from './repair/verdict';
 import type {CellContext, Verdict} from './repair/verdict';
@@ -15,6 +15,7 @@ import type {Cell} from './table/cell';
 /** Reads the cells of one page. `line` holds the cells beside those being read. */
 export interface CellReader {
   findSegments(box: TextBox): Segment[];
+  findLineSegments(boxes: TextBox[]): Segment[];
   /** Reads the segments of one line, once, in a single inference. */
   readCells(segments: Segment[], line?: Cell[]): Promise<Cell[]>;
   /** Reads `cell` in further views for as long as it remains doubtful. */
@@ -29,10 +30,7 @@ const MIN_STANDALONE_WIDTH = 2.5;
 
 function selectContext(segments: Segment[], line: Segment[]): Segment[] {
   if (
-    segments.some(
-      segment =>
-        getWidth(segment) >= MIN_STANDALONE_WIDTH * getHeight(segment.band),
-    )
+    segments.some(segment => getAspectRatio(segment) >= MIN_STANDALONE_WIDTH)
   ) {
     return [];
   }
@@ -43,18 +41,20 @@ function selectContext(segments: Segment[], line: Segment[]): Segment[] {
 export function createCellReader(
   surface: PageSurface,
   recognize: Recognize,
+  views: View[],
 ): CellReader {
   const recognizeInLine = (segments: Segment[], line: Cell[], view: View) =>
     recognize([...segments, ...selectContext(segments, line)], view);
 
   return {
     findSegments: box => findSegments(surface, box),
+    findLineSegments: boxes => findLineSegments(surface, boxes),
 
     async readCells(segments, line = []) {
       if (segments.length === 0) {
         return [];
       }
-      const readings = await recognizeInLine(segments, line, VIEWS[0]);
+      const readings = await recognizeInLine(segments, line, views[0]);
       return segments.map((segment, index) => ({
         ...segment,
         reading: readings[index],
@@ -64,16 +64,18 @@ export function createCellReader(
     async confirmCell(cell, line, context) {
       const readings = [cell.reading];
       let verdict = judgeReadings(readings, context);
-      while (verdict.isDoubtful && readings.length < VIEWS.length) {
+      while (verdict.isDoubtful && readings.length < views.length) {
         const [reading] = await recognizeInLine(
           [cell],
           line,
-          VIEWS[readings.length],
+          views[readings.length],
         );
         readings.push(reading);
         verdict = judgeReadings(readings, context);
       }
-      return verdict;
+      return isClipped(cell, surface)
+        ? {...verdict, isDoubtful: true}
+        : verdict;
     },
   };
 }

@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import type {TableReader} from '../tableReader';
-import {getDetectorSize} from './detection/detectorInput';
 import {assertNotAborted, makeInterruptible} from './interruption';
 import {readPage} from './readPage';
 import {createAlphabet} from './recognition/frames';
@@ -8,7 +7,7 @@ import type {Alphabet} from './recognition/frames';
 import {createRecognizer} from './recognition/recognizer';
 import type {OcrModels, ReaderRuntime} from './runtime';
 
-/** Creates the PP-OCRv4 reader. The first read that succeeds in loading the models keeps them. */
+/** Creates the PP-OCRv4 reader. The models load on first use; a failed load is retried. */
 export function createDeviceReader(runtime: ReaderRuntime): TableReader {
   // Concurrent reads would multiply peak memory and finish no sooner.
   const runExclusively = pLimit(1);
@@ -23,12 +22,8 @@ export function createDeviceReader(runtime: ReaderRuntime): TableReader {
         models ??= await runtime.loadModels();
         alphabet ??= createAlphabet(models.dictionary);
         const {runDetector, runRecognizer} = makeInterruptible(models, signal);
-        const [image, thumbnail] = await Promise.all([
-          runtime.decodeImage(uri, {width, height}),
-          runtime.decodeImage(uri, getDetectorSize({width, height})),
-        ]);
         const transcript = await readPage(
-          {image, thumbnail},
+          {width, height, decode: size => runtime.decodeImage(uri, size)},
           {runDetector, recognize: createRecognizer(runRecognizer, alphabet)},
           onProgress,
         );

@@ -1,6 +1,6 @@
 import type {CellReader} from './cellReader';
 import type {Detection} from './detection/detectText';
-
+import {getAspectRatio} from './ink/segments';
 import {transformDetection} from './layout/pageLayout';
 import {getWidth, sliceBox} from './layout/textBox';
 import type {TextBox} from './layout/textBox';
@@ -14,42 +14,59 @@ const SAMPLE_WIDTH_HEIGHTS = 9;
 /** Upside-down text stays below this, so above it the other way is not tried. */
 const CERTAIN_LEGIBILITY = 0.95;
 
+type CreateReader = (imageToPage: Transform) => CellReader;
+
+/** A detection, and how a few of its boxes read. */
+interface SampledDetection extends Detection {
+  legibility: number;
+  /** Characters in a stretch of text that is as wide as a digit is tall. */
+  charDensity: number;
+}
+
 function selectSamples(boxes: TextBox[]): TextBox[] {
+  const getSampleWidth = (box: TextBox) => SAMPLE_WIDTH_HEIGHTS * box.height;
   return sortBy(boxes, box =>
-    Math.abs(Math.log(getWidth(box) / box.height / SAMPLE_WIDTH_HEIGHTS)),
+    Math.abs(Math.log(getWidth(box) / getSampleWidth(box))),
   )
     .slice(0, SAMPLE_COUNT)
-    .map(box =>
-      sliceBox(box, {
-        left: box.left,
-        right: Math.min(
-          box.right,
-          box.left + SAMPLE_WIDTH_HEIGHTS * box.height,
-        ),
-      }),
-    );
+    .map(box => {
+      const inset = Math.max(0, getWidth(box) - getSampleWidth(box)) / 2;
+      return sliceBox(box, {left: box.left + inset, right: box.right - inset});
+    });
+}
+
+async function readSamples(
+  detection: Detection,
+  createReader: CreateReader,
+): Promise<SampledDetection> {
+  const reader = createReader(detection.imageToPage);
+  const cells = await reader.readCells(
+    selectSamples(detection.boxes).flatMap(reader.findSegments),
+  );
+  const totalWidth = Math.max(1, computeSum(cells.map(getAspectRatio)));
+  return {
+    ...detection,
+    legibility:
+      computeSum(
+        cells.map(cell => cell.reading.legibility * getAspectRatio(cell)),
+      ) / totalWidth,
+    charDensity:
+      computeSum(cells.map(cell => cell.reading.text.length)) / totalWidth,
+  };
 }
 
 /** Turns `detection` by half a turn if its text reads better that way. */
 export async function turnUpright(
   detection: Detection,
-  createReader: (imageToPage: Transform) => CellReader,
-): Promise<Detection> {
-  async function measureLegibility({boxes, imageToPage}: Detection) {
-    const reader = createReader(imageToPage);
-    const cells = await reader.readCells(boxes.flatMap(reader.findSegments));
-    const weightedSum = computeSum(
-      cells.map(cell => cell.reading.legibility * getWidth(cell)),
-    );
-    return weightedSum / Math.max(1, computeSum(cells.map(getWidth)));
+  createReader: CreateReader,
+): Promise<SampledDetection> {
+  const unturned = await readSamples(detection, createReader);
+  if (unturned.legibility >= CERTAIN_LEGIBILITY) {
+    return unturned;
   }
-
-  const halfTurn = createRotation(Math.PI);
-  const samples = {...detection, boxes: selectSamples(detection.boxes)};
-  const legibility = await measureLegibility(samples);
-  const isUpsideDown =
-    legibility < CERTAIN_LEGIBILITY &&
-    legibility <
-      (await measureLegibility(transformDetection(samples, halfTurn)));
-  return isUpsideDown ? transformDetection(detection, halfTurn) : detection;
+  const turned = await readSamples(
+    transformDetection(detection, createRotation(Math.PI)),
+    createReader,
+  );
+  return turned.legibility > unturned.legibility ? turned : unturned;
 }

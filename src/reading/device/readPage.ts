@@ -1,13 +1,15 @@
 import type {Transcript} from '../transcript';
 import {createCellReader} from './cellReader';
 import {detectText} from './detection/detectText';
-import type {PagePixels} from './detection/detectText';
-import {MIN_BOX_GAP_HEIGHTS} from './ink/segments';
+import {getSegmentationScale, MIN_BOX_GAP_HEIGHTS} from './ink/segments';
 import {arrangeLines} from './layout/lines';
 import {flattenPage} from './layout/pageLayout';
 import type {Transform} from './math/transform';
 import {turnUpright} from './orientation';
+import {createSurface, decodeAtScale} from './pageSource';
+import type {PageSource} from './pageSource';
 import type {Recognize} from './recognition/recognizer';
+import {adaptViews, DEFAULT_VIEWS} from './recognition/views';
 import type {RunModel} from './runtime';
 import {mapInSequence} from './sequence';
 import {analyzeTables} from './table/analyzeTables';
@@ -24,23 +26,37 @@ interface PageModels {
 
 /** Runs every stage of the reader on one page. See docs/reader.md. */
 export async function readPage(
-  pixels: PagePixels,
+  source: PageSource,
   {runDetector, recognize}: PageModels,
   onProgress: (fraction: number) => void,
 ): Promise<Transcript> {
-  const createReader = (imageToPage: Transform) =>
-    createCellReader({image: pixels.image, imageToPage}, recognize);
   const reportStage = (start: number, end: number) => (fraction: number) =>
     onProgress(start + fraction * (end - start));
 
-  const detection = flattenPage(await detectText(pixels, runDetector));
-  const {boxes, imageToPage} = await turnUpright(detection, createReader);
+  const detection = flattenPage(await detectText(source, runDetector));
+  if (detection.boxes.length === 0) {
+    return {lines: [], isBlurred: false};
+  }
+  const pixels = await decodeAtScale(
+    source,
+    getSegmentationScale(detection.boxes),
+  );
+  const createReader = (imageToPage: Transform, views = DEFAULT_VIEWS) =>
+    createCellReader(
+      createSurface(source, pixels, imageToPage),
+      recognize,
+      views,
+    );
+  const {boxes, imageToPage, charDensity} = await turnUpright(
+    detection,
+    createReader,
+  );
   onProgress(DETECTED_FRACTION);
 
-  const reader = createReader(imageToPage);
+  const reader = createReader(imageToPage, adaptViews(charDensity));
   const lines = await mapInSequence(
     arrangeLines(boxes, MIN_BOX_GAP_HEIGHTS),
-    line => reader.readCells(line.flatMap(reader.findSegments)),
+    line => reader.readCells(reader.findLineSegments(line)),
     reportStage(DETECTED_FRACTION, RECOGNIZED_FRACTION),
   );
   const analysis = await analyzeTables(

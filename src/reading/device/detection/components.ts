@@ -4,8 +4,8 @@ const PIXEL_THRESHOLD = 0.3;
 /** PaddleOCR's default of 0.6 loses many lone digits. */
 const MIN_MEAN_PROBABILITY = 0.4;
 const MIN_PIXEL_COUNT = 8;
-/** A component of useful size covers a point of this lattice. */
-const SEED_STEP_PX = 2;
+/** Every component that is large enough to be text covers a point of this lattice. */
+const SEED_STEP_PX = 3;
 
 /** The pixels of one component that share an x coordinate. */
 export interface ComponentColumn {

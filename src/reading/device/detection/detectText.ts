@@ -1,15 +1,14 @@
 import {sampleCrop} from '../ink/crop';
-import type {PageSurface} from '../ink/crop';
-import {getCenterlinePoint} from '../layout/textBox';
 import type {TextBox} from '../layout/textBox';
-import {computeMedian} from '../math/statistics';
 import {
   composeTransforms,
   createRotation,
   createScaling,
   createTranslation,
 } from '../math/transform';
-import type {Transform} from '../math/transform';
+import type {Transform, Vector} from '../math/transform';
+import {createSurface, decodeAtScale, getScale} from '../pageSource';
+import type {PageSource, PageSurface} from '../pageSource';
 import type {GrayImage, ImageSize, RunModel} from '../runtime';
 import {convertToBox} from './componentBox';
 import {findComponents} from './components';
@@ -18,13 +17,7 @@ import {
   DETECTOR_SIDE_PX,
   getDetectorSize,
 } from './detectorInput';
-import {estimateTextAngleRad} from './textDirection';
-
-export interface PagePixels {
-  image: GrayImage;
-  /** `image` scaled to `getDetectorSize(image)`. */
-  thumbnail: GrayImage;
-}
+import {measureTextGeometry} from './textGeometry';
 
 export interface Detection {
   /** In page coordinates, where text runs roughly along the x axis. */
@@ -35,14 +28,12 @@ export interface Detection {
 /** Beyond this angle the detector joins neighbouring rows and loses short cells. */
 const MAX_SKEW_RAD = (8 * Math.PI) / 180;
 /** Text that it reports as thinner than this is detected again, enlarged. */
-const MIN_TEXT_HEIGHT_PX = 4.8;
+const MIN_TEXT_HEIGHT_PX = 4.6;
 const SMALL_TEXT_ZOOM = 1.8;
 /** Around the text of the first pass, in thumbnail pixels, for what that pass missed. */
 const TEXT_AREA_MARGIN_PX = 100;
-
-function getScale(from: ImageSize, to: ImageSize) {
-  return {x: to.width / from.width, y: to.height / from.height};
-}
+/** Keeps rotated text from turning jagged. */
+const OVERSAMPLING = 1.5;
 
 /** Detects the text of `input`, which shows an area of `pageSize` page pixels. */
 async function runPass(
@@ -53,21 +44,18 @@ async function runPass(
   const {data} = await runDetector(createDetectorInput(input));
   const components = findComponents(data, input);
   return {
+    components,
     boxes: components.map(component =>
       convertToBox(component, getScale(input, pageSize)),
     ),
-    angleRad: estimateTextAngleRad(components),
   };
 }
 
-/** Returns the rectangle around `boxes` whose sides follow `angleRad`. */
-function findTextArea(boxes: TextBox[], angleRad: number, marginPx: number) {
+/** Returns the rectangle around `points` whose sides follow `angleRad`. */
+function findTextArea(points: Vector[], angleRad: number, marginPx: number) {
   const rotation = createRotation(angleRad);
-  const ends = boxes
-    .flatMap(box => [box.left, box.right].map(x => getCenterlinePoint(box, x)))
-    .map(rotation.apply);
-  const xs = ends.map(point => point.x);
-  const ys = ends.map(point => point.y);
+  const xs = points.map(point => rotation.apply(point).x);
+  const ys = points.map(point => rotation.apply(point).y);
   const offset = {x: marginPx - Math.min(...xs), y: marginPx - Math.min(...ys)};
   return {
     width: Math.max(...xs) + offset.x + marginPx,
@@ -95,36 +83,31 @@ function sampleArea(
 
 /** Finds the page's text. The result is roughly level, but may be upside down. */
 export async function detectText(
-  {image, thumbnail}: PagePixels,
+  source: PageSource,
   runDetector: RunModel,
 ): Promise<Detection> {
-  const {boxes, angleRad} = await runPass(thumbnail, image, runDetector);
-  const thumbnailScale = thumbnail.height / image.height;
-  const isSmall =
-    computeMedian(boxes.map(box => box.height)) * thumbnailScale <
-    MIN_TEXT_HEIGHT_PX;
+  const thumbnail = await source.decode(getDetectorSize(source));
+  const {boxes, components} = await runPass(thumbnail, source, runDetector);
+  const {angleRad, thicknessPx, ends} = measureTextGeometry(components);
+  const isSmall = thicknessPx < MIN_TEXT_HEIGHT_PX;
   if (!isSmall && Math.abs(angleRad) <= MAX_SKEW_RAD) {
     return {boxes, imageToPage: createRotation(0)};
   }
 
+  const thumbnailScale = thumbnail.height / source.height;
   const area = findTextArea(
-    boxes,
+    ends.map(createScaling(getScale(thumbnail, source)).apply),
     angleRad,
     TEXT_AREA_MARGIN_PX / thumbnailScale,
   );
   const {imageToPage} = area;
-  const thumbnailToImage = createScaling(getScale(thumbnail, image));
-  const surface = isSmall
-    ? {image, imageToPage}
-    : {
-        image: thumbnail,
-        imageToPage: composeTransforms(thumbnailToImage, imageToPage),
-      };
   // The detector's memory grows with the input's area, so that is capped.
   const scale = Math.min(
     thumbnailScale * (isSmall ? SMALL_TEXT_ZOOM : 1),
     DETECTOR_SIDE_PX / Math.sqrt(area.width * area.height),
   );
+  const pixels = await decodeAtScale(source, OVERSAMPLING * scale);
+  const surface = createSurface(source, pixels, imageToPage);
   const secondPass = await runPass(
     sampleArea(surface, area, scale),
     area,

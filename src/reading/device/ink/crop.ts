@@ -1,14 +1,9 @@
 import {getCenterlinePoint, getWidth} from '../layout/textBox';
 import type {TextBox} from '../layout/textBox';
-import type {Transform, Vector} from '../math/transform';
-import type {GrayImage, ImageSize} from '../runtime';
+import type {Vector} from '../math/transform';
+import type {PageSurface} from '../pageSource';
+import type {ImageSize} from '../runtime';
 import {sampleLine} from './sampleLine';
-
-/** The page's pixels, addressed in page coordinates. */
-export interface PageSurface {
-  image: GrayImage;
-  imageToPage: Transform;
-}
 
 /** A straightened piece of the page, one byte a pixel. */
 export interface Crop extends ImageSize {
@@ -25,17 +20,16 @@ function interpolatePoints(from: Vector, to: Vector, weight: number): Vector {
   };
 }
 
-/** Resamples `box` along its centerline to `size`, with bilinear interpolation. */
+/** Resamples `box` along its centerline to `size`. */
 export function sampleCrop(
-  {image, imageToPage}: PageSurface,
+  {pixels, pixelsToPage}: PageSurface,
   box: TextBox,
   size: ImageSize,
 ): Crop {
   function locateEdge(column: number, side: -1 | 1): Vector {
     const x = box.left + (getWidth(box) * (column + 0.5)) / size.width;
     const y = getCenterlinePoint(box, x).y + (side * box.height) / 2;
-    const point = imageToPage.invert({x, y});
-    return {x: point.x - 0.5, y: point.y - 0.5};
+    return pixelsToPage.invert({x, y});
   }
 
   const {width, height} = size;
@@ -50,7 +44,7 @@ export function sampleCrop(
     for (let row = 0; row < height; row++) {
       const weight = (row + 0.5) / height;
       sampleLine(
-        image,
+        pixels,
         interpolatePoints(topLeft, bottomLeft, weight),
         interpolatePoints(topRight, bottomRight, weight),
         data.subarray(row * width + left, row * width + right),

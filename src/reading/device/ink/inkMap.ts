@@ -21,21 +21,23 @@ export interface Band {
 const PAPER_BLOCK_WIDTH_PX = 20;
 /** Text, rules and neighbouring lines cover less than this share of a block. */
 const PAPER_QUANTILE = 0.75;
+/** Selects the core of a stroke, even of a lone 1. */
 const STROKE_QUANTILE = 0.98;
+/** Quantiles need only a sample of the pixels. */
 const SAMPLE_STEP_PX = 3;
 
 export function getHeight(band: Band): number {
   return band.bottom - band.top;
 }
 
-function sampleLevels(
+export function sampleLevels(
   {data, width}: Crop | Omit<InkMap, 'strokeLevel'>,
   {left, right}: Span,
   {top, bottom}: Band,
 ): number[] {
   const levels: number[] = [];
   for (let y = top; y < bottom; y += SAMPLE_STEP_PX) {
-    const start = y * width + Math.max(0, left) + (y % 2);
+    const start = y * width + Math.max(0, left);
     const end = y * width + Math.min(width, right);
     for (let index = start; index < end; index += SAMPLE_STEP_PX) {
       levels.push(data[index]);

@@ -1,10 +1,17 @@
-import type {InkMap} from './inkMap';
+import {getWidth} from '../layout/textBox';
+import type {InkBlob} from './blobs';
+
+import type {Band, InkMap} from './inkMap';
 
 /** As a share of the stroke level: a rule is thinner, so fainter, than text. */
 const RULE_LEVEL = 0.2;
 /** As a share of the ink map's height. No character reaches an edge and is this long. */
 const MIN_RULE_LENGTH = 0.76;
 const SAMPLE_STEP_PX = 2;
+// A short rule could be a 1, so it must be darker, thin, and overshoot the text.
+const SHORT_RULE_LEVEL = 0.3;
+const MAX_SHORT_RULE_WIDTH_PX = 4;
+const MIN_OVERSHOOT_PX = 6;
 
 function hasInkRun(
   ink: InkMap,
@@ -47,4 +54,25 @@ export function eraseVerticalRules(ink: InkMap): number[] {
     }
   }
   return ruleXs;
+}
+
+/** True for a rule that `eraseVerticalRules` misses, as it ends at the table's border. */
+export function isShortRule(blob: InkBlob, ink: InkMap, band: Band): boolean {
+  if (getWidth(blob) > MAX_SHORT_RULE_WIDTH_PX) {
+    return false;
+  }
+  const {data, width, height, strokeLevel} = ink;
+  const hasInk = (y: number) =>
+    data
+      .subarray(y * width + blob.left, y * width + blob.right)
+      .some(level => level >= SHORT_RULE_LEVEL * strokeLevel);
+  let top = Math.floor((band.top + band.bottom) / 2);
+  let bottom = top;
+  while (top > 0 && hasInk(top - 1)) {
+    top--;
+  }
+  while (bottom < height && hasInk(bottom)) {
+    bottom++;
+  }
+  return bottom - top >= band.bottom - band.top + MIN_OVERSHOOT_PX;
 }

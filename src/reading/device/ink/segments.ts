@@ -1,12 +1,14 @@
 import {getWidth, measureOverlap, sliceBox} from '../layout/textBox';
 import type {Span, TextBox} from '../layout/textBox';
-import {listAdjacentPairs} from '../math/statistics';
-import {findBlobs} from './blobs';
+import {computeMedian} from '../math/statistics';
+import type {PageSurface} from '../pageSource';
 import type {InkBlob} from './blobs';
+import {findCellBlobs} from './cellBlobs';
 import {sampleCrop} from './crop';
-import type {PageSurface} from './crop';
+
 import {createInkMap, getHeight} from './inkMap';
 import type {Band, InkMap} from './inkMap';
+import {ensureDarkText} from './polarity';
 import {eraseVerticalRules} from './rules';
 import {findTextBand} from './textBand';
 
@@ -21,6 +23,8 @@ export interface Segment extends Span {
 
 /** The size to which a box's height is resampled. */
 const BOX_HEIGHT_PX = 17;
+/** Its height in the decoded page: finer, so that picking pixels displaces no edge much. */
+const DECODED_BOX_HEIGHT_PX = 26;
 /** Holds text 1.6 times as tall as the detector reports, and off its center. */
 const CROP_HEIGHT_PX = 48;
 /** The rows that lie within the text however the detector errs. */
@@ -33,44 +37,27 @@ export const MIN_BOX_GAP_HEIGHTS = (2 * MARGIN_PX) / BOX_HEIGHT_PX;
 const BOX_INSET_PX = 6;
 /** The grain of blank paper stays below this darkness. */
 const MIN_STROKE_LEVEL = 28;
+/** In digit heights. */
+const MAX_MARK_HEIGHT = 0.62;
 
-// The narrowest gaps between cells, in band heights. A typewriter's space is
-// nearly this wide, and wider beside a mark, which fills little of its pitch.
-const CELL_GAP = 1.45;
-const CELL_GAP_AFTER_MARK = 2;
-/** Punctuation lies within this many band heights of a character. */
-const MAX_PUNCTUATION_GAP = 0.6;
-
-function groupBlobs(
-  blobs: InkBlob[],
-  band: Band,
-  ruleXs: number[],
-): InkBlob[][] {
-  const groups = blobs.slice(0, 1).map(blob => [blob]);
-  for (const [previous, blob] of listAdjacentPairs(blobs)) {
-    const maxGap = previous.kind === 'tall' ? CELL_GAP : CELL_GAP_AFTER_MARK;
-    if (
-      blob.left - previous.right > maxGap * getHeight(band) ||
-      ruleXs.some(x => x >= previous.right && x < blob.left)
-    ) {
-      groups.push([]);
-    }
-    groups[groups.length - 1].push(blob);
-  }
-  return groups;
+export function getAspectRatio(segment: Segment): number {
+  return getWidth(segment) / getHeight(segment.band);
 }
 
-/** Removes the dots that stand apart from all other ink. */
-function removeSpecks(blobs: InkBlob[], band: Band): InkBlob[] {
-  const maxGapPx = MAX_PUNCTUATION_GAP * getHeight(band);
-  const isAttached = (blob: InkBlob, neighbor: InkBlob | undefined) =>
-    neighbor && -measureOverlap(blob, neighbor) <= maxGapPx;
-  return blobs.filter(
-    (blob, index) =>
-      blob.kind !== 'dot' ||
-      isAttached(blob, blobs[index - 1]) ||
-      isAttached(blob, blobs[index + 1]),
+/** False for a segment of only marks or specks. `digitHeight` is in page pixels. */
+export function hasFullHeight(
+  {blobs, band, box}: Segment,
+  digitHeight: number,
+): boolean {
+  const pagePxPerPx = box.height / getHeight(band);
+  return blobs.some(
+    blob => getHeight(blob) * pagePxPerPx > MAX_MARK_HEIGHT * digitHeight,
   );
+}
+
+/** Returns the scale at which to decode a page with at least one box, for `findSegments`. */
+export function getSegmentationScale(boxes: TextBox[]): number {
+  return DECODED_BOX_HEIGHT_PX / computeMedian(boxes.map(box => box.height));
 }
 
 /** Fits `box` to its ink, and splits it at vertical rules and column gaps. */
@@ -90,7 +77,11 @@ export function findSegments(surface: PageSurface, box: TextBox): Segment[] {
   );
   const inset = MARGIN_PX - BOX_INSET_PX;
   const textSpan = {left: inset, right: width - inset};
-  const ink = createInkMap(crop, textSpan, CORE_BAND);
+  const ink = createInkMap(
+    ensureDarkText(crop, textSpan, CORE_BAND),
+    textSpan,
+    CORE_BAND,
+  );
   if (ink.strokeLevel < MIN_STROKE_LEVEL) {
     return [];
   }
@@ -100,10 +91,10 @@ export function findSegments(surface: PageSurface, box: TextBox): Segment[] {
   const offsetY = ((band.top + band.bottom - CROP_HEIGHT_PX) / 2) * pagePxPerPx;
   const fittedBox = {
     ...box,
-    height: (band.bottom - band.top) * pagePxPerPx,
+    height: getHeight(band) * pagePxPerPx,
     centerline: box.centerline.map(({x, y}) => ({x, y: y + offsetY})),
   };
-  return groupBlobs(removeSpecks(findBlobs(ink, band), band), band, ruleXs)
+  return findCellBlobs(ink, band, ruleXs)
     .map(blobs => {
       const {left} = blobs[0];
       const {right} = blobs[blobs.length - 1];

@@ -10,11 +10,11 @@ const MAX_SEGMENT_COUNT = 24;
 /** Returns the distance over which paper turns into ink, in digit heights. */
 function measureEdgeWidth({ink, band, left, right}: Segment): number {
   const {data, width, strokeLevel} = ink;
-  const end = Math.min(right - 1, left + MAX_SAMPLE_WIDTH_PX);
+  const end = Math.min(right - 2, left + MAX_SAMPLE_WIDTH_PX);
   const slopes = [1];
   for (let y = band.top; y < band.bottom; y += SAMPLE_STEP_PX) {
     for (let index = y * width + left; index < y * width + end; index++) {
-      slopes.push(Math.abs(data[index + 1] - data[index]));
+      slopes.push(Math.abs(data[index + 2] - data[index]) / 2);
     }
   }
   const edgeWidthPx = strokeLevel / computeQuantile(slopes, EDGE_QUANTILE);

@@ -10,6 +10,9 @@ const TOP_STROKE_SHARE = 0.07;
 const BOTTOM_STROKE_SHARE = 0.14;
 /** Ink wider than any character is a horizontal rule. */
 const MAX_STROKE_WIDTH_PX = 30;
+/** Blurred bold text covers as much, so rows of the nominal band are exempt. */
+const MIN_RULE_COVERAGE = 0.8;
+const NOMINAL_HEIGHT_PX = 20;
 /** Keeps a lone mark from being enlarged until it looks like a digit. */
 const MIN_BAND_HEIGHT_PX = 15;
 /** A blurred stroke is wider than this. */
@@ -21,21 +24,25 @@ function countStrokes(ink: InkMap, {left, right}: Span, y: number): number {
   const startLevel = Math.round(STROKE_START_LEVEL * strokeLevel);
   const endLevel = Math.round(STROKE_END_LEVEL * strokeLevel);
   let strokeCount = 0;
-  let strokeStart = -1;
-  const start = y * width + left;
+  let ruleWidthPx = 0;
   const end = y * width + right;
-  for (let index = start; index < end; index += SAMPLE_STEP_PX) {
-    if (strokeStart < 0) {
-      strokeStart = data[index] > startLevel ? index : -1;
-    } else if (data[index] < endLevel) {
-      strokeCount +=
-        strokeStart > start && index - strokeStart <= MAX_STROKE_WIDTH_PX
-          ? 1
-          : 0;
-      strokeStart = -1;
+  for (let index = y * width + left; index < end; index += SAMPLE_STEP_PX) {
+    if (data[index] > startLevel) {
+      const strokeStart = index;
+      while (index < end && data[index] >= endLevel) {
+        index += SAMPLE_STEP_PX;
+      }
+      if (index - strokeStart > MAX_STROKE_WIDTH_PX) {
+        ruleWidthPx += index - strokeStart;
+      } else if (index < end) {
+        strokeCount++;
+      }
     }
   }
-  return strokeCount;
+  const isRule =
+    ruleWidthPx > MIN_RULE_COVERAGE * (right - left) &&
+    Math.abs(y - ink.height / 2) >= NOMINAL_HEIGHT_PX / 2;
+  return isRule ? 0 : strokeCount;
 }
 
 /**
@@ -47,6 +54,11 @@ export function findTextBand(ink: InkMap, span: Span, core: Band): Band {
     countStrokes(ink, span, core.top + offset),
   );
   const maxCount = Math.max(...coreCounts);
+  if (maxCount === 0) {
+    // A blot has no strokes, but must still become a cell.
+    const nominalTop = (ink.height - NOMINAL_HEIGHT_PX) / 2;
+    return {top: nominalTop, bottom: nominalTop + NOMINAL_HEIGHT_PX};
+  }
   const busiestY = core.top + coreCounts.indexOf(maxCount);
 
   /** Returns the first row outside the text, or the emptiest where lines touch. */

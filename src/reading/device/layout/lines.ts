@@ -1,6 +1,7 @@
 import {computeMean, computeMedian, sortBy} from '../math/statistics';
 import {
   getCenterlinePoint,
+  getCenterX,
   getCenterY,
   measureOverlap,
   mergeBoxes,
@@ -11,6 +12,8 @@ import type {TextBox} from './textBox';
 const MAX_LINE_OFFSET_HEIGHTS = 0.75;
 /** Of the page's median. The detector understates faint text and lone marks. */
 const MIN_HEIGHT_SHARE = 0.9;
+/** Of the page's median. A taller box is a title, or the cells of several rows. */
+const MAX_HEIGHT_SHARE = 1.7;
 
 /** Returns the line that `box` continues, if any. */
 function findLine(lines: TextBox[][], box: TextBox): TextBox[] | undefined {
@@ -44,10 +47,10 @@ export function groupIntoLines(boxes: TextBox[]): TextBox[][] {
 }
 
 /** Joins the boxes of a line that lie close together, and gives all the line's height. */
-function joinBoxes(
+export function joinBoxes(
   line: TextBox[],
   minGapHeights: number,
-  minHeight: number,
+  minHeight = 0,
 ): TextBox[] {
   const height = Math.max(minHeight, mergeBoxes(line).height);
   const joined = line.slice(0, 1);
@@ -62,6 +65,36 @@ function joinBoxes(
   return joined.map(box => ({...box, height}));
 }
 
+export function separateTallBoxes(boxes: TextBox[]) {
+  const maxHeight =
+    MAX_HEIGHT_SHARE * computeMedian(boxes.map(box => box.height));
+  return {
+    regular: boxes.filter(box => box.height <= maxHeight),
+    tall: boxes.filter(box => box.height > maxHeight),
+  };
+}
+
+/** In a tight table the detector joins short cells down a column. Cuts them apart. */
+function splitStackedBoxes(boxes: TextBox[]): TextBox[] {
+  const {regular, tall} = separateTallBoxes(boxes);
+  const lines = groupIntoLines(regular).map(mergeBoxes);
+  const pieces = tall.flatMap(box => {
+    const rows = lines
+      .map(line => ({
+        ...box,
+        height: line.height,
+        centerline: [getCenterlinePoint(line, getCenterX(box))],
+      }))
+      .filter(
+        row =>
+          Math.abs(getCenterY(row) - getCenterY(box)) <
+          (box.height + row.height) / 2,
+      );
+    return rows.length > 1 ? rows : [box];
+  });
+  return [...regular, ...pieces];
+}
+
 /** Groups boxes into lines in which no two boxes are closer than `minGapHeights`. */
 export function arrangeLines(
   boxes: TextBox[],
@@ -69,7 +102,7 @@ export function arrangeLines(
 ): TextBox[][] {
   const minHeight =
     MIN_HEIGHT_SHARE * computeMedian(boxes.map(box => box.height));
-  return groupIntoLines(boxes).map(line =>
+  return groupIntoLines(splitStackedBoxes(boxes)).map(line =>
     joinBoxes(line, minGapHeights, minHeight),
   );
 }

@@ -2,19 +2,28 @@ import type {Detection} from '../detection/detectText';
 import {computeMedian, listAdjacentPairs} from '../math/statistics';
 import {composeTransforms, createRotation} from '../math/transform';
 import type {Transform} from '../math/transform';
-import {groupIntoLines} from './lines';
-import {getCenter, getWidth, measureOverlap, transformBox} from './textBox';
+import {groupIntoLines, separateTallBoxes} from './lines';
+import {
+  getCenter,
+  getCenterY,
+  getWidth,
+  measureOverlap,
+  mergeBoxes,
+  transformBox,
+} from './textBox';
 import type {TextBox} from './textBox';
 import {COLUMN_WARP, fitWarp, ROW_WARP} from './warp';
-import type {PointPair} from './warp';
+import type {PointPair, WarpFrame} from './warp';
 
 /**
  * The widest gap, in text heights, across which each pass links neighbours.
  * Short links are safe on a warped page, and level it for the longer ones.
  */
 const LINK_GAPS_HEIGHTS = [0, 8, Infinity];
-/** Boxes are vertically aligned when they share this much of the wider one. */
-const MIN_ALIGNED_OVERLAP = 0.8;
+/** The steepest lean of a column that perspective explains, as dx / dy. */
+const MAX_COLUMN_SLOPE = 0.25;
+/** In text heights. Keeps the warp of a small table as gentle as that of a page. */
+const MIN_FRAME_RADIUS_HEIGHTS = 35;
 
 export function transformDetection(
   {boxes, imageToPage}: Detection,
@@ -31,6 +40,20 @@ function estimateSkewRad(boxes: TextBox[]): number {
     .flatMap(box => listAdjacentPairs(box.centerline))
     .map(([from, to]) => Math.atan2(to.y - from.y, to.x - from.x));
   return anglesRad.length > 0 ? computeMedian(anglesRad) : 0;
+}
+
+function computeWarpFrame(boxes: TextBox[]): WarpFrame {
+  const {left, right, height} = mergeBoxes(boxes);
+  const ys = boxes.map(getCenterY);
+  const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+  return {
+    center: {x: (left + right) / 2, y: (top + bottom) / 2},
+    radius: Math.max(
+      (right - left) / 2,
+      (bottom - top) / 2,
+      MIN_FRAME_RADIUS_HEIGHTS * height,
+    ),
+  };
 }
 
 function listRowPairs(boxes: TextBox[], maxGapHeights: number): PointPair[] {
@@ -54,17 +77,18 @@ function fitRowWarp(boxes: TextBox[]): Transform {
     const pairs = listRowPairs(leveledBoxes, maxGapHeights).map(
       ([from, to]): PointPair => [warp.invert(from), warp.invert(to)],
     );
-    warp = fitWarp(ROW_WARP, pairs);
+    warp = fitWarp(ROW_WARP, computeWarpFrame(boxes), pairs);
   }
   return warp;
 }
 
-function areAligned(a: TextBox, b: TextBox): boolean {
-  const width = Math.max(getWidth(a), getWidth(b));
-  return (
-    measureOverlap(a, b) > MIN_ALIGNED_OVERLAP * width &&
-    Math.abs(getWidth(a) - getWidth(b)) < a.height / 2
-  );
+/** Cells of equal width share a center, however their column is justified. */
+function areAligned(upper: TextBox, lower: TextBox): boolean {
+  if (Math.abs(getWidth(upper) - getWidth(lower)) > upper.height / 2) {
+    return false;
+  }
+  const [from, to] = [getCenter(upper), getCenter(lower)];
+  return Math.abs(to.x - from.x) < MAX_COLUMN_SLOPE * (to.y - from.y);
 }
 
 function fitColumnWarp(boxes: TextBox[]): Transform {
@@ -76,13 +100,19 @@ function fitColumnWarp(boxes: TextBox[]): Transform {
           .map((lower): PointPair => [getCenter(upper), getCenter(lower)]),
       ),
   );
-  return fitWarp(COLUMN_WARP, pairs);
+  return fitWarp(COLUMN_WARP, computeWarpFrame(boxes), pairs);
 }
 
 /** Removes skew, curl and perspective: rows become level and columns vertical. */
 export function flattenPage(detection: Detection): Detection {
   const skew = createRotation(estimateSkewRad(detection.boxes));
   const deskewed = transformDetection(detection, skew);
-  const leveled = transformDetection(deskewed, fitRowWarp(deskewed.boxes));
-  return transformDetection(leveled, fitColumnWarp(leveled.boxes));
+  const leveled = transformDetection(
+    deskewed,
+    fitRowWarp(separateTallBoxes(deskewed.boxes).regular),
+  );
+  return transformDetection(
+    leveled,
+    fitColumnWarp(separateTallBoxes(leveled.boxes).regular),
+  );
 }

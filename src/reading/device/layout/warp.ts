@@ -1,9 +1,15 @@
 import {computeDotProduct, fitRidgeRegression} from '../math/leastSquares';
-import {computeMean, computeMedian} from '../math/statistics';
+import {computeMedian} from '../math/statistics';
 import {createRotation} from '../math/transform';
 import type {Transform, Vector} from '../math/transform';
 
 export type PointPair = [Vector, Vector];
+
+/** A circle around the page's text. */
+export interface WarpFrame {
+  center: Vector;
+  radius: number;
+}
 
 /** A polynomial displacement along one axis, in coordinates scaled to [-1, 1]. */
 interface WarpModel {
@@ -24,7 +30,7 @@ export const ROW_WARP: WarpModel = {
 export const COLUMN_WARP: WarpModel = {
   axis: 'x',
   getTerms: (x, y) => [y, x * y],
-  penalties: [0.002, 0.005],
+  penalties: [0.003, 0.01],
 };
 
 /** A pair is an outlier when its residual exceeds this multiple of the median. */
@@ -32,27 +38,18 @@ const OUTLIER_RESIDUAL_RATIO = 5;
 /** The displacement varies slowly, so each iteration gains about one digit. */
 const INVERSION_ITERATION_COUNT = 2;
 
-function createTermGetter(model: WarpModel, points: Vector[]) {
-  const originX = computeMean(points.map(point => point.x));
-  const originY = computeMean(points.map(point => point.y));
-  const radius = points.reduce(
-    (max, {x, y}) => Math.max(max, Math.hypot(x - originX, y - originY)),
-    1,
-  );
-  // The polynomial diverges outside the fitted area, so its input saturates.
-  const normalize = (offset: number) =>
-    Math.max(-1.2, Math.min(1.2, offset / radius));
-  return ({x, y}: Vector) =>
-    model.getTerms(normalize(x - originX), normalize(y - originY));
-}
-
 /** Fits the warp that gives both points of each pair the same `model.axis` value. */
-export function fitWarp(model: WarpModel, pairs: PointPair[]): Transform {
+export function fitWarp(
+  model: WarpModel,
+  {center, radius}: WarpFrame,
+  pairs: PointPair[],
+): Transform {
   if (pairs.length === 0) {
     return createRotation(0);
   }
   const {axis, penalties} = model;
-  const getTerms = createTermGetter(model, pairs.flat());
+  const getTerms = ({x, y}: Vector) =>
+    model.getTerms((x - center.x) / radius, (y - center.y) / radius);
   const observations = pairs.map(([from, to]) => {
     const fromTerms = getTerms(from);
     return {

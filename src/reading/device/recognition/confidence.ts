@@ -2,6 +2,8 @@ import {areLookalikes} from '../repair/lookalikes';
 import type {Frame} from './frames';
 import type {Glyph} from './greedyDecoder';
 
+/** A lone 0 after the seconds may be the hemisphere O, whose rivals are Q and D. */
+const DIGIT_PATTERN = /[1-9]|(?<!" ?)0|0(?=[\d°])/g;
 /** The letters of words as short as the hemispheres N, LS and W.L. */
 const ABBREVIATION_PATTERN =
   /(?<![A-Za-z])[A-Za-z](?![A-Za-z]{2})|(?<![A-Za-z]{2})[A-Z](?![A-Za-z])/g;
@@ -74,7 +76,7 @@ export function computeConfidence(frames: Frame[], glyphs: Glyph[]): number {
   return Math.min(
     1 -
       findRivalProbability(removeRivals(frames, findGlyphs(NON_DIGIT_PATTERN))),
-    ...findGlyphs(/\d/g).map(glyph => computePresence(frames, glyph)),
+    ...findGlyphs(DIGIT_PATTERN).map(glyph => computePresence(frames, glyph)),
     ...findGlyphs(ABBREVIATION_PATTERN).map(
       glyph => 1 - findHemisphereRivalProbability(frames, glyph),
     ),

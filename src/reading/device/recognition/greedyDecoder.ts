@@ -8,6 +8,8 @@ const MIN_LETTER_PROBABILITY = 0.01;
 /** A decoded character, at the frame where it is most probable. */
 export interface Glyph extends Candidate {
   frameIndex: number;
+  /** The highest probability of a space since the previous glyph. */
+  spaceProbability: number;
 }
 
 /** A digit inside a word, as in Extensi6n, is the letter that its frame also offers. */
@@ -29,15 +31,18 @@ function restoreLetters(glyphs: Glyph[], frames: Frame[]): void {
 export function decodeGreedily(frames: Frame[]): Glyph[] {
   const glyphs: Glyph[] = [];
   let previousChar = BLANK;
+  let spaceProbability = 0;
   frames.forEach((frame, frameIndex) => {
     const {char, probability} = frame[0] ?? {char: BLANK, probability: 0};
-    if (char !== BLANK && char !== previousChar) {
-      glyphs.push({char, probability, frameIndex});
-    } else if (
-      char !== BLANK &&
-      probability > glyphs[glyphs.length - 1].probability
-    ) {
-      glyphs[glyphs.length - 1] = {char, probability, frameIndex};
+    const last = glyphs[glyphs.length - 1];
+    if (char === BLANK) {
+      const space = frame.find(candidate => candidate.char === ' ');
+      spaceProbability = Math.max(spaceProbability, space?.probability ?? 0);
+    } else if (char !== previousChar) {
+      glyphs.push({char, probability, frameIndex, spaceProbability});
+      spaceProbability = 0;
+    } else if (probability > last.probability) {
+      Object.assign(last, {probability, frameIndex});
     }
     previousChar = char;
   });

@@ -1,7 +1,7 @@
 import type {InkBlob} from '../ink/blobs';
 import type {Segment} from '../ink/segments';
 import {getWidth, measureOverlap} from '../layout/textBox';
-import {restoreDegreeMarks} from './degreeMarks';
+import {restoreAngleMarks} from './angleMarks';
 import {joinGlyphs} from './greedyDecoder';
 import type {Glyph} from './greedyDecoder';
 
@@ -12,6 +12,9 @@ export interface LabeledBlob extends InkBlob {
 
 /** Wider, in band heights, than the gap between any two adjacent digits. */
 const MIN_SPACE_WIDTH = 0.75;
+/** A narrower gap is a space if the recognizer gave that some probability. */
+const MIN_SUSPECTED_SPACE_WIDTH = 0.3;
+const MIN_SPACE_PROBABILITY = 0.05;
 /** Narrower than a digit 1, in band heights. */
 const MIN_DIGIT_WIDTH = 0.15;
 /** The usual limit, in band heights, of the gap between two adjacent digits. */
@@ -55,12 +58,16 @@ function restoreSpaces(blobs: LabeledBlob[], bandHeight: number): void {
   blobs.slice(1).forEach((next, index) => {
     const {glyphs, right, kind} = blobs[index];
     const last = glyphs.at(-1);
+    const minWidth =
+      next.glyphs[0]?.spaceProbability >= MIN_SPACE_PROBABILITY
+        ? MIN_SUSPECTED_SPACE_WIDTH
+        : MIN_SPACE_WIDTH;
     if (
       last &&
       last.char !== ' ' &&
       kind !== 'dot' &&
       next.kind !== 'dot' &&
-      next.left - right > MIN_SPACE_WIDTH * bandHeight
+      next.left - right > minWidth * bandHeight
     ) {
       glyphs.push({...last, char: ' '});
     }
@@ -98,7 +105,7 @@ export function applyInkEvidence(
 ): {glyphs: Glyph[]; hasUnreadInk: boolean} {
   const bandHeight = segment.band.bottom - segment.band.top;
   const blobs = labelBlobs(segment.blobs, glyphs, locateGlyph);
-  restoreDegreeMarks(blobs);
+  restoreAngleMarks(blobs);
   restoreMinus(blobs);
   restoreSpaces(blobs, bandHeight);
   return {

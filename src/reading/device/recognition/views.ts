@@ -1,8 +1,9 @@
 import {getHeight} from '../ink/inkMap';
+import {getAspectRatio} from '../ink/segments';
 import type {Segment} from '../ink/segments';
 import {getWidth} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
-import {computeSum} from '../math/statistics';
+import {clampValue, computeSum} from '../math/statistics';
 import type {Vector} from '../math/transform';
 
 /** One way to scale text for the recognizer. */
@@ -17,11 +18,15 @@ export interface View {
  * The first view reads every cell: tall, for the marks, and narrowed, which
  * saves time at no cost in accuracy. The others differ enough to err differently.
  */
-export const VIEWS: View[] = [
+export const DEFAULT_VIEWS: View[] = [
   {digitHeightPx: 33, unitWidthPx: 26},
-  {digitHeightPx: 23, unitWidthPx: 24},
   {digitHeightPx: 29, unitWidthPx: 33},
+  {digitHeightPx: 23, unitWidthPx: 25},
 ];
+
+/** Characters for each digit height of width, in type that is not condensed. */
+const NORMAL_CHAR_DENSITY = 1.5;
+const MAX_STRETCH = 1.3;
 
 /** The recognizer outputs one frame for this many input columns. */
 export const FRAME_WIDTH_PX = 8;
@@ -37,11 +42,18 @@ export interface Slot extends Span {
   scale: Vector;
 }
 
+/** Widens the views for condensed type, whose characters would share frames. */
+export function adaptViews(charDensity: number): View[] {
+  const stretch = clampValue(charDensity / NORMAL_CHAR_DENSITY, 1, MAX_STRETCH);
+  return DEFAULT_VIEWS.map(view => ({
+    ...view,
+    unitWidthPx: stretch * view.unitWidthPx,
+  }));
+}
+
 /** Places `segments` side by side in one input. */
 export function allocateSlots(segments: Segment[], view: View): Slot[] {
-  const unitCount = computeSum(
-    segments.map(segment => getWidth(segment) / getHeight(segment.band)),
-  );
+  const unitCount = computeSum(segments.map(getAspectRatio));
   const unitWidthPx = Math.min(view.unitWidthPx, MAX_TEXT_WIDTH_PX / unitCount);
   let right = 0;
   return segments.map(segment => {

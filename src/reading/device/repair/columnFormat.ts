@@ -1,4 +1,3 @@
-import {findMode} from '../../../coordinates/collections';
 import {
   convertToDigit,
   convertToLetter,
@@ -6,6 +5,7 @@ import {
   LETTER_LOOKALIKES,
 } from './lookalikes';
 import {isWellFormed} from './notation';
+import {countDecimalMarks, findCommonShape, getShape} from './shape';
 
 /** What most cells of a column have in common. */
 export interface ColumnFormat {
@@ -27,13 +27,6 @@ const MARK = '[^0-9A-Za-z\\u3400-\\u9fff-]';
 
 /** The lowercase letters that no capital or digit is misread as. */
 const LOWERCASE_PATTERN = /[abdefghmnqrt]/;
-
-export function getShape(text: string): string {
-  return text
-    .replace(/^- ?/, '')
-    .replace(/\d/g, '9')
-    .replace(/[A-Za-z]/g, 'A');
-}
 
 /** `markCount` quantifies each of the shape's marks; `filler` may follow each digit. */
 function createPattern(
@@ -58,9 +51,9 @@ function createPattern(
 
 /** In a well-formed cell, such as 2.5 among 25s, an extra decimal mark is no speck. */
 function hasOwnDecimalMark(text: string, shape: string): boolean {
-  const countMarks = (value: string) =>
-    value.match(/\d[.,](?=\d)/g)?.length ?? 0;
-  return isWellFormed(text) && countMarks(text) > countMarks(shape);
+  return (
+    isWellFormed(text) && countDecimalMarks(text) > countDecimalMarks(shape)
+  );
 }
 
 /**
@@ -76,7 +69,7 @@ export function applyFormat(
     (hasOwnDecimalMark(text, format.shape)
       ? null
       : format.extraMarksPattern.exec(text));
-  if (!match) {
+  if (!match || (/°\d/.test(text) && !format.shape.includes('°'))) {
     return undefined;
   }
   const [, sign, ...chars] = match;
@@ -89,20 +82,6 @@ export function applyFormat(
         : convertToLetter(chars[index++], /A\.?A/.test(format.shape)),
     )
   );
-}
-
-function findCommonShape(texts: string[]): string | undefined {
-  const shape =
-    findMode(texts.filter(isWellFormed).map(getShape)) ??
-    findMode(texts.map(getShape));
-  // Where every cell has the same lookalike, a vote says nothing: its place decides.
-  if (texts.every(text => /^-?[0Oo]+$/.test(text))) {
-    return shape?.replace(/A/g, '9');
-  }
-  const hasHemisphere = [/\d\W*[" ]\W*[0Oo]\W*$/, /\d\W*[" ]\W*[5Ss]\W*$/].some(
-    pattern => texts.every(text => pattern.test(text)),
-  );
-  return hasHemisphere ? shape?.replace(/9$/, 'A') : shape;
 }
 
 /** Returns undefined for a column of words, or one whose cells share no shape. */

@@ -1,5 +1,5 @@
-import {getShape} from './columnFormat';
 import type {ColumnFormat} from './columnFormat';
+import {getShape} from './shape';
 
 /** With fewer decimals left, a faded last digit would move a corner over 100 m. */
 const MIN_TRIMMED_DECIMAL_COUNT = 3;

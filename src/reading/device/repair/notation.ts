@@ -1,7 +1,7 @@
 import {convertToDigit, DIGIT_LOOKALIKES} from './lookalikes';
 
 /** The recognizer confuses these with each other, and sometimes doubles them. */
-const RAISED = `[°'"*^]{1,2}`;
+const RAISED = `[°'"*^!]{1,2}`;
 const NUMBER_START = '(?<!\\d)';
 const FRACTION = '(?:[.,]\\d+)';
 
@@ -26,6 +26,10 @@ const MARK_REPAIRS: [pattern: RegExp, replacement: string][] = (
     [`${NUMBER_START}(\\d{1,3})[°*]( ?\\d{1,2}${FRACTION})[°*]`, "$1°$2'"],
     // A lost minute mark: 55°1541"
     [`(?<=\\d)[°*]( ?\\d\\d)( ?\\d\\d${FRACTION}?)"['"]?`, `°$1'$2"`],
+    // Lost minute and second marks: 2°1003.0W
+    [`(?<=\\d)[°*]( ?\\d\\d)(\\d\\d${FRACTION})(?:${RAISED})?`, `°$1'$2"`],
+    // The hemisphere O after whole seconds, as the pair's first half shows: 56"N 7°33'58"0
+    [`(?<=\\d" ?[NS]\\b.{5,30}'\\s?\\d\\d")0(?![\\d°])`, 'O'],
     // The hemisphere letters O and S after complete seconds: 16'32" 0
     [`(?<='(?: ?\\d{1,2}" | ?\\d{1,2}${FRACTION}" ?))0$`, 'O'],
     [`(?<='(?: ?\\d{1,2}" | ?\\d{1,2}${FRACTION}" ?))5$`, 'S'],
@@ -33,7 +37,7 @@ const MARK_REPAIRS: [pattern: RegExp, replacement: string][] = (
 ).map(([source, replacement]) => [new RegExp(source, 'g'), replacement]);
 
 const ENCLOSED_LOOKALIKE_PATTERN = new RegExp(
-  `(?<=\\d[.,°']?)[${DIGIT_LOOKALIKES}]+(?=\\d|[°'"])`,
+  `(?<=\\d[.,°']?)[${DIGIT_LOOKALIKES}]+(?=\\d|[°'"])|(?<=\\d)l\\b`,
   'g',
 );
 

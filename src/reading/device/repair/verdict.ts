@@ -1,5 +1,5 @@
 import {groupBy} from '../../../coordinates/collections';
-import {computeSum, sortBy} from '../math/statistics';
+import {computeMean, sortBy} from '../math/statistics';
 import type {Reading} from '../recognition/recognizer';
 import {applyFormat} from './columnFormat';
 import type {ColumnFormat} from './columnFormat';
@@ -91,8 +91,8 @@ function createVote(reading: Reading, format: ColumnFormat | undefined): Vote {
   };
 }
 
-function sumConfidence(votes: Vote[]): number {
-  return computeSum(votes.map(vote => vote.confidence));
+function computeErrorProbability(votes: Vote[]): number {
+  return votes.reduce((product, vote) => product * (1 - vote.confidence), 1);
 }
 
 /**
@@ -111,10 +111,7 @@ export function judgeReadings(
     votes.filter(vote => vote.isPlausible),
     vote => getValueKey(vote.text),
   );
-  const [winners] = sortBy(
-    [...groups.values()],
-    group => -sumConfidence(group),
-  );
+  const [winners] = sortBy([...groups.values()], computeErrorProbability);
   if (!winners) {
     return {text: votes[0].text, isDoubtful: true};
   }
@@ -122,7 +119,7 @@ export function judgeReadings(
     winners.length === 1 &&
     (needsConfirmation || winners[0].needsConfirmation || votes.length > 1);
   const isConfident =
-    sumConfidence(winners) / winners.length >=
+    computeMean(winners.map(vote => vote.confidence)) >=
     MIN_CONFIDENCE_BY_VOTE_COUNT[winners.length];
   return {
     text: winners[0].text,

@@ -5,6 +5,7 @@ import {isNumeric} from './cell';
 import type {Cell, Line} from './cell';
 import {findTables, isInColumn} from './findTables';
 import type {Table} from './findTables';
+import {restoreHeadingMarks} from './headingMarks';
 import {recoverCells} from './recoverCells';
 
 export interface TableAnalysis {
@@ -56,11 +57,11 @@ export async function analyzeTables(
   reader: CellReader,
 ): Promise<TableAnalysis> {
   const analysis: TableAnalysis = {
-    lines: detectedLines,
+    lines: restoreHeadingMarks(detectedLines),
     formats: new Map(),
     incompleteRows: new Set(),
   };
-  for (const detectedTable of findTables(detectedLines)) {
+  for (const detectedTable of findTables(analysis.lines)) {
     const {lines, rows} = await recoverCells(
       analysis.lines,
       detectedTable,

@@ -16,6 +16,10 @@ export function getLineY(line: Line): number {
   return computeMedian(line.map(cell => getCenterY(cell.box)));
 }
 
+export function measureDigitHeight(lines: Line[]): number {
+  return computeMedian(lines.flat().map(cell => cell.box.height));
+}
+
 export function countDigits({reading}: Cell): number {
   return reading.text.replace(/\D/g, '').length;
 }

@@ -1,5 +1,6 @@
 import {findMinBy} from '../../../coordinates/collections';
 import type {CellReader} from '../cellReader';
+import {hasFullHeight} from '../ink/segments';
 import {
   getCenterX,
   getCenterY,
@@ -8,27 +9,21 @@ import {
 } from '../layout/textBox';
 import type {Span} from '../layout/textBox';
 import {
-  computeMedian,
   computeQuantile,
   computeSum,
   listAdjacentPairs,
   sortBy,
 } from '../math/statistics';
-import {getLineY, isNumeric} from './cell';
+import {getLineY, isNumeric, measureDigitHeight} from './cell';
 import type {Cell, Line} from './cell';
 import {isDataLine, isInColumn, isWord} from './findTables';
 import type {Table} from './findTables';
+import {joinSplitCells} from './joinSplitCells';
 
 /** The detector's height for text, as a share of its digit height. */
 const DETECTED_HEIGHT_SHARE = 0.8;
-/** Ink is a cell's text if it is at least this share of the table's digit height. */
-const MIN_HEIGHT_SHARE = 0.7;
 /** A line lies in a row's slot when it is within this share of the row pitch. */
 const SLOT_TOLERANCE = 0.4;
-
-function measureDigitHeight({rows}: Table): number {
-  return computeMedian(rows.flat().map(cell => cell.box.height));
-}
 
 /** Reads the ink that the detector missed in the empty columns of one row. */
 async function completeRow(
@@ -37,8 +32,8 @@ async function completeRow(
   table: Table,
   reader: CellReader,
 ): Promise<Cell[]> {
-  const digitHeight = measureDigitHeight(table);
-  const cells = [...row];
+  const digitHeight = measureDigitHeight(table.rows);
+  const cells = await joinSplitCells(row, table.columns, reader);
   const isFree = (span: Span) =>
     cells.every(cell => measureOverlap(cell.box, span) <= 0);
   for (const column of table.columns) {
@@ -55,10 +50,7 @@ async function completeRow(
           centerline: [{x: getCenterX(column), y}],
         })
         .filter(
-          ({box, blobs}) =>
-            isFree(box) &&
-            box.height >= MIN_HEIGHT_SHARE * digitHeight &&
-            blobs.some(blob => blob.kind === 'tall'),
+          segment => isFree(segment.box) && hasFullHeight(segment, digitHeight),
         );
       cells.push(...(await reader.readCells(segments, cells)));
     }
@@ -100,7 +92,7 @@ export async function recoverCells(
   // A lost row doubles a step, so the pitch is one of the smaller steps.
   const pitch = Math.max(
     computeQuantile(steps, 0.3),
-    measureDigitHeight(table),
+    measureDigitHeight(table.rows),
   );
   const otherLines = new Set(lines.filter(line => !table.rows.includes(line)));
   const rows: Line[] = [];

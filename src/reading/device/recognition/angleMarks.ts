@@ -13,11 +13,17 @@ const MINUTES_PATTERN = /^\W*\d{1,2}([.,]\d+)? ?['"]/;
 // excludes the short zero of old-style figures.
 const MAX_RING_HEIGHT = 0.7;
 const MAX_RING_HEIGHT_BEFORE_MINUTES = 0.85;
+/** The same for a minute mark that was read as 1. */
+const MAX_TICK_HEIGHT = 0.55;
 /** The context that the patterns need on each side. */
 const CONTEXT_BLOB_COUNT = 12;
 
 function joinBlobs(blobs: LabeledBlob[]): string {
   return joinGlyphs(blobs.flatMap(blob => blob.glyphs));
+}
+
+function isUnread(blob: LabeledBlob | undefined): boolean {
+  return blob?.kind === 'tall' && blob.glyphs.length === 0;
 }
 
 function followsDegrees(blobs: LabeledBlob[], index: number): boolean {
@@ -32,34 +38,31 @@ function precedesMinutes(blobs: LabeledBlob[], index: number): boolean {
   );
 }
 
-function isDegreeMark(blobs: LabeledBlob[], index: number): boolean {
-  const [digit, ring, next] = [
+/** Returns the mark that a small raised blob is, if it was read as a digit. */
+function findMisreadMark(
+  blobs: LabeledBlob[],
+  index: number,
+): string | undefined {
+  const [digit, blob, next] = [
     blobs[index - 1],
     blobs[index],
     blobs[index + 1],
   ];
-  if (
-    !digit ||
-    ring.bottom >= digit.bottom ||
-    !RING_PATTERN.test(joinGlyphs(ring.glyphs))
-  ) {
-    return false;
-  }
   // Beside an unread digit, the glyph is more likely that digit.
-  if (
-    [digit, next].some(
-      blob => blob?.kind === 'tall' && blob.glyphs.length === 0,
-    )
-  ) {
-    return false;
+  if (blob.bottom >= digit.bottom || [digit, next].some(isUnread)) {
+    return undefined;
   }
-  const maxHeight = precedesMinutes(blobs, index)
-    ? MAX_RING_HEIGHT_BEFORE_MINUTES
-    : MAX_RING_HEIGHT;
-  return (
+  const height = getHeight(blob) / getHeight(digit);
+  const text = joinGlyphs(blob.glyphs);
+  if (text === '1' && blob.kind === 'raised' && height <= MAX_TICK_HEIGHT) {
+    return "'";
+  }
+  const isRing =
+    RING_PATTERN.test(text) &&
+    height <= MAX_RING_HEIGHT_BEFORE_MINUTES &&
     followsDegrees(blobs, index) &&
-    getHeight(ring) <= maxHeight * getHeight(digit)
-  );
+    (height <= MAX_RING_HEIGHT || precedesMinutes(blobs, index));
+  return isRing ? '°' : undefined;
 }
 
 /** Returns the degree mark for a raised blob, between degrees and minutes, that gave no character. */
@@ -83,14 +86,17 @@ function findSkippedMark(
     : undefined;
 }
 
-/** Restores each degree mark that the recognizer read as a digit, or skipped. */
-export function restoreDegreeMarks(blobs: LabeledBlob[]): void {
-  blobs.forEach((blob, index) => {
+/** Restores each degree or minute mark that the recognizer read as a digit, or skipped. */
+export function restoreAngleMarks(blobs: LabeledBlob[]): void {
+  // Right to left, since a degree mark is confirmed by the minute mark after it.
+  for (let index = blobs.length - 1; index > 0; index--) {
+    const {glyphs} = blobs[index];
     const skippedMark = findSkippedMark(blobs, index);
+    const char = findMisreadMark(blobs, index);
     if (skippedMark) {
-      blob.glyphs.push(skippedMark);
-    } else if (isDegreeMark(blobs, index)) {
-      blob.glyphs[0] = {...blob.glyphs[0], char: '°'};
+      glyphs.push(skippedMark);
+    } else if (char) {
+      glyphs[0] = {...glyphs[0], char};
     }
-  });
+  }
 }
