@@ -75,3 +75,15 @@ test('warns when no heading was read and either order lands on land', () => {
     getWarningKinds(derivePhoto(rows.join('\n').replace(/\t5/g, '\t-5'))),
   ).toEqual(['axisOrder']);
 });
+
+test('flags a split row in which a height stands in for lost seconds', () => {
+  const {warnings} = derivePhoto(
+    [
+      'Punt N.B. W.L. Hoogte',
+      '1 5 12 00 55 12 00 41',
+      '2 5 12 00 55 11 42',
+      '3 5 12 36 55 11 24 43',
+    ].join('\n'),
+  );
+  expect(warnings).toMatchObject([{kind: 'doubt', rowLabel: '2'}]);
+});

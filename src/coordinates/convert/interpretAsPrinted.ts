@@ -29,7 +29,7 @@ function chooseUnit(rows: readonly ParsedRow[], facts: PageFacts): Unit {
 }
 
 /** Returns the first value's axis where only one order is within UTM's range. */
-export function inferGridFirstAxis({values}: ParsedRow): GeoAxis | undefined {
+function inferGridFirstAxis({values}: ParsedRow): GeoAxis | undefined {
   const [firstM, secondM] = values.map(
     value => value?.metres?.magnitude ?? NaN,
   );

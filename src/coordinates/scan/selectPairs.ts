@@ -5,7 +5,7 @@ import type {PairCandidate} from './findPairCandidates';
 import {getNotationKey} from './scoreConsensus';
 import {scoreAngle} from './scorePair';
 
-export interface LineContext {
+interface LineContext {
   /** The line directly follows a heading of coordinates, or one of its rows. */
   isUnderHeading: boolean;
   /** The heading names bearings, and no latitude or longitude. */

@@ -1,4 +1,4 @@
-import {findMode} from '../collections';
+import {findMode, groupBy} from '../collections';
 import type {Entry} from './entry';
 
 const MIN_ROW_COUNT = 3;
@@ -36,6 +36,23 @@ function skipsFinerNumber({source: {line, pairs}, numerals}: Entry): boolean {
   );
 }
 
+/** In split columns, a lost cell lets the next column's number take its place. */
+function findRowsWithLostCell(rows: readonly Entry[]): Entry[] {
+  const countNumbers = ({source: {line, pairs}}: Entry) =>
+    line.tokens.slice(pairs[0].start).filter(({type}) => type === 'number')
+      .length;
+  const splitRows = rows.filter(
+    ({numerals}) => numerals[0].notation === 'spaced',
+  );
+  return [
+    ...groupBy(splitRows, ({source}) => source.pairs.length).values(),
+  ].flatMap(group => {
+    const usualCount =
+      findMode(group.map(countNumbers).sort((a, b) => b - a)) ?? 0;
+    return group.filter(row => countNumbers(row) < usualCount);
+  });
+}
+
 function isTableRow({source: {line, pairs}, numerals}: Entry): boolean {
   return (
     !line.isProse &&
@@ -70,7 +87,7 @@ export function flagIrregularRows(entries: Entry[]): Entry[] {
           (isUniform && row.source.line.cells[0].region) ||
           countOtherNumbers(row) !== usualOtherCount,
       )
-      .concat(rows.filter(skipsFinerNumber)),
+      .concat(rows.filter(skipsFinerNumber), findRowsWithLostCell(rows)),
   );
   return entries.map(entry =>
     doubtfulRows.has(entry) ? {...entry, isDoubtful: true} : entry,
