@@ -91,7 +91,8 @@ export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
       )}
       <FlatList
         data={matches}
-        keyExtractor={claim => claim.id}
+        // Keyed by index, so that a search updates the cards instead of remounting them.
+        keyExtractor={(_claim, index) => String(index)}
         renderItem={({item}) => (
           <ClaimCard
             claim={item}
