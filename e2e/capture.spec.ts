@@ -198,7 +198,7 @@ test('an offline draft is read by the server on reconnecting', async ({
     [6.2, -1.99],
     [6.21, -1.99],
   ]);
-  server.close();
+  await server.close();
 });
 
 test('a saved claim keeps its source photo', async ({page}) => {

@@ -105,6 +105,15 @@ test.describe('map', () => {
     await pollRegion(page).toMatchObject({bearingDeg: expect.closeTo(135)});
   });
 
+  test('the compass turns a rotated map north up', async ({page}) => {
+    await updateSimulation(page, {gps: 'moving'});
+    await getSwitch(page, 'Fixed track').click();
+
+    await getButton(page, 'Turn north up').click();
+
+    await pollRegion(page).toMatchObject({bearingDeg: expect.closeTo(0)});
+  });
+
   test('a drag ends following', async ({page}) => {
     await getSwitch(page, 'Follow me').click();
     await expect(getSwitch(page, 'Follow me')).toBeChecked();

@@ -58,7 +58,7 @@ test.describe('settings', () => {
     await expect(
       page.getByText('The server read the test picture correctly.'),
     ).toBeVisible();
-    server.close();
+    await server.close();
   });
 
   test('enabling the reading server says where photos will go', async ({

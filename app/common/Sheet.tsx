@@ -1,14 +1,10 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {layout} from '../styles/layout';
 import {colors, radii, spacing} from '../styles/theme';
-import {AppText} from './AppText';
-import {IconButton} from './IconButton';
-import {Row} from './Row';
+import {SheetHeader} from './SheetHeader';
 
 /** Keeps the sheet moving while JavaScript is busy reading or parsing. */
 const HAS_NATIVE_DRIVER = Platform.OS !== 'web';
@@ -35,7 +31,6 @@ export function Sheet({
   list,
   children,
 }: Props) {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -53,17 +48,7 @@ export function Sheet({
         style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
         <View
           style={[styles.sheet, {paddingBottom: insets.bottom + spacing.lg}]}>
-          <Row style={styles.header}>
-            <AppText role="heading" variant="title" style={layout.fill}>
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              color="secondaryText"
-              onPress={onClose}
-            />
-          </Row>
+          <SheetHeader title={title} onClose={onClose} style={styles.header} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}

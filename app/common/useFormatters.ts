@@ -13,7 +13,7 @@ import {useLanguage} from '../providers/LanguageProvider';
 import {useAppSelector} from '../providers/storeHooks';
 
 /** Six decimals resolve about 0.1 m. */
-export function formatDegrees(degrees: number): string {
+function formatDegrees(degrees: number): string {
   return degrees.toFixed(6);
 }
 

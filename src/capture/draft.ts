@@ -6,10 +6,10 @@ import {
   cornerTableSchema,
   DEFAULT_CHOICES,
   EMPTY_TABLE,
+  isBlankRow,
   userChoicesSchema,
 } from '../coordinates';
 import type {CornerTable} from '../coordinates';
-import {isBlankRow} from '../coordinates/convert/parseRow';
 import {readFailureSchema} from '../reading/readError';
 import {transcriptSchema} from '../reading/transcript';
 import type {Transcript} from '../reading/transcript';

@@ -4,9 +4,9 @@ import {CodedError, getErrorCode, getErrorMessage} from '../util/errors';
 import {PDF_PASSWORD_ERROR_CODE} from './services';
 import type {CaptureServices, JpegOptions, PickedFile} from './services';
 
-export const MAX_FILE_BYTES = 100_000_000;
+const MAX_FILE_BYTES = 100_000_000;
 /** Admits the 108-megapixel mode of phone cameras, which decoders subsample. */
-export const MAX_IMAGE_PIXELS = 120_000_000;
+const MAX_IMAGE_PIXELS = 120_000_000;
 export const PAGE_JPEG_OPTIONS: JpegOptions = {maxSidePx: 2560, quality: 92};
 
 /** Covers the EXIF, ICC and depth-map segments before a JPEG's frame header. */

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {readValues, removeValues, writeValues} from './chunkedValues';
 import type {KeyValueStore} from './keyValueStore';
 
-export const STORE_FORMAT_VERSION = 1;
+const STORE_FORMAT_VERSION = 1;
 
 /** Records of one type. Each is stored under the key `<name>:<id>`. */
 export interface Collection<Data> {
@@ -11,7 +11,7 @@ export interface Collection<Data> {
   getId(record: Data): string;
 }
 
-export interface LoadResult<Data> {
+interface LoadResult<Data> {
   records: Data[];
   /** Keys of damaged or newer-format records, which stay in the store. */
   unreadableKeys: string[];

@@ -2,12 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import type {Viewport} from '../../../src/map/types';
-import {AppText} from '../../common/AppText';
 import {Banner} from '../../common/Banner';
-import {IconButton} from '../../common/IconButton';
-import {Row} from '../../common/Row';
+import {SheetHeader} from '../../common/SheetHeader';
 import {useServices} from '../../providers/ServicesContext';
-import {layout} from '../../styles/layout';
 import {colors, radii, shadows, spacing} from '../../styles/theme';
 import {AreaDownloadForm} from './AreaDownloadForm';
 
@@ -28,17 +25,11 @@ export function AreaDownloadSheet({isVisible, viewport, onClose}: Props) {
       hasBackdrop={false}
       style={styles.modal}>
       <View role="dialog" aria-label={t('map.download')} style={styles.sheet}>
-        <Row style={styles.header}>
-          <AppText role="heading" variant="title" style={layout.fill}>
-            {t('map.download')}
-          </AppText>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color="secondaryText"
-            onPress={onClose}
-          />
-        </Row>
+        <SheetHeader
+          title={t('map.download')}
+          onClose={onClose}
+          style={styles.header}
+        />
         {imagery ? (
           <AreaDownloadForm
             viewport={viewport}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Viewport} from '../../../src/map/types';
 import {selectIsOnline} from '../../../src/redux/deviceSlice';
 import {IconButton} from '../../common/IconButton';
@@ -9,6 +10,7 @@ import type {LocationState} from '../../common/useLocation';
 import {useAppSelector} from '../../providers/storeHooks';
 import {MIN_TOUCH_SIZE} from '../../styles/theme';
 import {OfflineBadge} from '../download/OfflineBadge';
+import {CompassButton} from './CompassButton';
 import {GpsPill} from './GpsPill';
 
 interface Props {
@@ -16,13 +18,21 @@ interface Props {
   location: LocationState;
   isTilted: boolean;
   onToggleTilt: () => void;
+  onResetBearing: () => void;
 }
 
-export function MapHud({viewport, location, isTilted, onToggleTilt}: Props) {
+export function MapHud({
+  viewport,
+  location,
+  isTilted,
+  onToggleTilt,
+  onResetBearing,
+}: Props) {
   const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
   const isOnline = useAppSelector(selectIsOnline);
   return (
-    <Row style={styles.hud}>
+    <Row style={[styles.hud, {marginTop: insets.top}]}>
       <Row canWrap style={styles.pills}>
         <OfflineBadge viewport={viewport} />
         <GpsPill {...location} />
@@ -30,6 +40,10 @@ export function MapHud({viewport, location, isTilted, onToggleTilt}: Props) {
           <MapPill icon="airplane-outline" label={t('map.noConnection')} />
         )}
       </Row>
+      <CompassButton
+        bearingDeg={viewport?.bearingDeg ?? 0}
+        onPress={onResetBearing}
+      />
       <IconButton
         isFloating
         icon="layers-outline"

@@ -1,15 +1,15 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {selectClaim} from '../../../src/redux/claimsSlice';
 import {useLayoutSize} from '../../common/useLayoutSize';
 import type {TabScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../providers/storeHooks';
-import {layout} from '../../styles/layout';
 import {colors} from '../../styles/theme';
 import {MapWorkspace} from './MapWorkspace';
 
 export function MapScreen({route, navigation}: TabScreenProps<'Map'>) {
+  const isFocused = useIsFocused();
   const {size, onLayout} = useLayoutSize();
   const claimId = route.params?.claimId;
   const claimToShow = useAppSelector(state =>
@@ -21,17 +21,16 @@ export function MapScreen({route, navigation}: TabScreenProps<'Map'>) {
   );
 
   return (
-    <SafeAreaView edges={['top']} style={layout.fill}>
-      <View testID="main-map" onLayout={onLayout} style={styles.map}>
-        {size && (
-          <MapWorkspace
-            size={size}
-            claimToShow={claimToShow}
-            onClaimShown={clearClaimParam}
-          />
-        )}
-      </View>
-    </SafeAreaView>
+    <View testID="main-map" onLayout={onLayout} style={styles.map}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {size && (
+        <MapWorkspace
+          size={size}
+          claimToShow={claimToShow}
+          onClaimShown={clearClaimParam}
+        />
+      )}
+    </View>
   );
 }
 

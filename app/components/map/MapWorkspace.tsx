@@ -97,6 +97,7 @@ export function MapWorkspace({size, claimToShow, onClaimShown}: Props) {
           location={location}
           isTilted={camera.isTilted}
           onToggleTilt={camera.toggleTilt}
+          onResetBearing={camera.resetBearing}
         />
         {panel !== 'download' && (
           <MapTools

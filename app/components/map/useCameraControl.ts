@@ -26,10 +26,14 @@ export function useCameraControl(fix: PositionFix | null) {
     }
   }, [fix, followMode]);
 
+  function resetBearing() {
+    setFollowMode('off');
+    setCameraUpdate({pitchDeg, bearingDeg: 0});
+  }
+
   function toggleFollowMode(mode: FollowMode, currentZoom: number) {
     if (mode === followMode) {
-      setFollowMode('off');
-      setCameraUpdate({pitchDeg, bearingDeg: 0});
+      resetBearing();
     } else {
       setFollowMode(mode);
       setCameraUpdate({pitchDeg, zoom: Math.max(currentZoom, MIN_FOLLOW_ZOOM)});
@@ -53,6 +57,7 @@ export function useCameraControl(fix: PositionFix | null) {
     isTilted: pitchDeg > 0,
     toggleFollowMode,
     toggleTilt,
+    resetBearing,
     stopFollowing,
     moveCamera,
   };

@@ -4,6 +4,7 @@ export const map = {
   followUser: 'Follow me',
   fixedTrack: 'Fixed track',
   noConnection: 'No connection: saved maps only',
+  northUp: 'Turn north up',
   gps: {
     searching: 'Finding GPS…',
     accuracy: 'GPS ±{{distance}}',

@@ -6,6 +6,7 @@ export const map: typeof english = {
   followUser: '跟随我的位置',
   fixedTrack: '锁定行进方向',
   noConnection: '没有网络，仅显示已保存的地图',
+  northUp: '恢复正北朝上',
   gps: {
     searching: '正在定位…',
     accuracy: 'GPS ±{{distance}}',

@@ -1,7 +1,7 @@
 import type {TileDisk} from '../services';
 
 /** Downloads leave this much free, so that claims and photos can still be saved. */
-export const RESERVED_DISK_BYTES = 50_000_000;
+const RESERVED_DISK_BYTES = 50_000_000;
 
 /**
  * Free space is the only reliable sign of a full disk: the phone's HTTP library

@@ -12,7 +12,7 @@ import {Backoff, getRetryAfterMs} from './backoff';
 
 /** Android's HTTP client queues any further request to the same host. */
 export const CONNECTION_COUNT = 5;
-export const MAX_RATE_LIMIT_RETRY_COUNT = 4;
+const MAX_RATE_LIMIT_RETRY_COUNT = 4;
 
 const DEFAULT_TIMING = {timeoutMs: 30_000, initialBackoffMs: 1000};
 const STATUS_OK = 200;

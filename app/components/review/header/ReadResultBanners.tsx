@@ -55,7 +55,7 @@ export function ReadResultBanners({draft}: {draft: Draft}) {
     <>
       {emptyPageNumbers.length > 0 && (
         <Banner
-          tone="neutral"
+          tone="warning"
           message={t('review.emptyPages', {
             count: emptyPageNumbers.length,
             numbers: emptyPageNumbers.join(', '),

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import type {Draft} from '../../../../src/capture/draft';
 import {insertRow, removeRow} from '../../../../src/capture/draftEdits';
-import {createEmptyRow} from '../../../../src/coordinates';
+import {createEmptyRow, isBlankRow} from '../../../../src/coordinates';
 import type {CornerRow} from '../../../../src/coordinates';
-import {isBlankRow} from '../../../../src/coordinates/convert/parseRow';
 import {useEditDraft} from '../useEditDraft';
 
 export type RowActions = ReturnType<typeof useRowActions>;
