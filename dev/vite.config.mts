@@ -1,8 +1,8 @@
 import {fileURLToPath} from 'node:url';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
-import {sampleImageryPlugin} from './imagery/sampleImageryPlugin';
-import {syncDirectoryPlugin} from './sync/syncDirectoryPlugin';
+import {sampleImageryPlugin} from './imagery/sampleImageryPlugin.mts';
+import {syncDirectoryPlugin} from './sync/syncDirectoryPlugin.mts';
 
 const resolvePath = (path: string) =>
   fileURLToPath(new URL(path, import.meta.url));

@@ -1,4 +1,4 @@
-import {createDiskSyncStore} from '../../dev/sync/diskSyncStore';
+import {createDiskSyncStore} from '../../dev/sync/diskSyncStore.mts';
 import {createTemporaryDirectory} from '../support/testStore';
 
 test('put returns the metadata that list reports', async () => {

@@ -1,7 +1,7 @@
 // The fixture is a sync directory as release 1.0 wrote it. Never regenerate it.
 import {cpSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {createDiskSyncStore} from '../../dev/sync/diskSyncStore';
+import {createDiskSyncStore} from '../../dev/sync/diskSyncStore.mts';
 import {selectSyncConflicts} from '../../src/redux/syncSlice';
 import {createTemporaryDirectory} from '../support/testStore';
 import {listSortedRecords, startTestDevice} from './support/testDevice';

@@ -1,4 +1,4 @@
-import {startLoopbackServer} from '../../dev/tiles/loopbackServer';
+import {startLoopbackServer} from '../../dev/node/loopbackServer';
 import {computeDestination} from '../../src/geo/geodesic';
 import {toLngLat} from '../../src/map/camera';
 import {listPackTiles} from '../../src/tiles/pack';

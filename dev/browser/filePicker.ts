@@ -8,7 +8,7 @@ export function preselectFile(file: Blob): void {
   preselectedFile = file;
 }
 
-export function showFileDialog(attributes: {
+function showFileDialog(attributes: {
   accept: string;
   capture?: string;
 }): Promise<Blob | null> {

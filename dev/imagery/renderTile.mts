@@ -1,7 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
-import {unprojectLatitude} from '../../src/map/projection';
-import {applySmoothstep, interpolate, sampleFractalNoise} from './noise';
+import {applySmoothstep, interpolate, sampleFractalNoise} from './noise.mts';
 
 const TILE_SIZE_PX = 256;
 const CHANNEL_COUNT = 3;
@@ -63,7 +62,8 @@ export function renderTile(
 
   for (let row = 0; row < TILE_SIZE_PX; row++) {
     const y = (tileY * TILE_SIZE_PX + row) / worldSizePx;
-    const basemapY = 0.5 - unprojectLatitude(180 - 360 * y) / 180;
+    const basemapY =
+      0.5 - Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / Math.PI;
     for (let column = 0; column < TILE_SIZE_PX; column++) {
       const x = (tileX * TILE_SIZE_PX + column) / worldSizePx;
       const land =

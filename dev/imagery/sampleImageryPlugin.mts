@@ -1,5 +1,5 @@
 import type {Connect, Plugin} from 'vite';
-import {renderTile} from './renderTile';
+import {renderTile} from './renderTile.mts';
 
 const TILE_URL_PATTERN = /^\/sample-imagery\/(\d{1,2})\/(\d+)\/(\d+)\.jpg$/;
 

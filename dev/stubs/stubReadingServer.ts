@@ -1,8 +1,7 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
+import {EventEmitter, once} from 'node:events';
 import type {IncomingHttpHeaders} from 'node:http';
-import type {AddressInfo} from 'node:net';
 import {json} from 'node:stream/consumers';
+import {startLoopbackServer} from '../node/loopbackServer';
 
 export const STUB_API_KEY = 'stub-reading-key';
 
@@ -42,7 +41,8 @@ export async function startStubReadingServer(
   replies: Reply[] = [SUCCESS_REPLY],
 ) {
   const requests: RecordedRequest[] = [];
-  const server = createServer(async (request, response) => {
+  const events = new EventEmitter();
+  const server = await startLoopbackServer(async (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
     response.setHeader(
       'Access-Control-Allow-Headers',
@@ -60,22 +60,16 @@ export async function startStubReadingServer(
       body: await json(request),
       closed,
     });
-    server.emit('recorded');
+    events.emit('request');
     if (reply !== 'hang') {
       response
         .writeHead(reply.status, {'Content-Type': 'application/json'})
         .end(JSON.stringify(reply.body ?? {}));
     }
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...server,
     requests,
-    waitForNextRequest: () => once(server, 'recorded'),
-    close() {
-      server.closeAllConnections();
-      server.close();
-    },
+    waitForNextRequest: () => once(events, 'request'),
   };
 }

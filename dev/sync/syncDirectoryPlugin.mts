@@ -3,8 +3,7 @@ import type {IncomingMessage} from 'node:http';
 import {resolve} from 'node:path';
 import {text as readText} from 'node:stream/consumers';
 import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
-import {getErrorMessage} from '../../src/util/errors';
-import {createDiskSyncStore, resolveChildPath} from './diskSyncStore';
+import {createDiskSyncStore, resolveChildPath} from './diskSyncStore.mts';
 
 async function handleRequest(
   rootDirectory: string,
@@ -38,7 +37,7 @@ function addSyncRoute({config, middlewares}: ViteDevServer | PreviewServer) {
       error =>
         response
           .writeHead(400, {'Content-Type': 'text/plain'})
-          .end(getErrorMessage(error)),
+          .end(String(error)),
     );
   });
 }

@@ -2,7 +2,7 @@ import type {ServerResponse} from 'node:http';
 import sharp from 'sharp';
 import type {ImageryProvider} from '../../src/map/types';
 import type {Tile} from '../../src/tiles/geometry/tile';
-import {startLoopbackServer} from './loopbackServer';
+import {startLoopbackServer} from '../node/loopbackServer';
 
 export interface TileServer {
   imagery: ImageryProvider;

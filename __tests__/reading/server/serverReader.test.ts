@@ -121,7 +121,7 @@ test.each([
 
 test('a closed port is reported as unreachable', async () => {
   const {result} = await startRead(SUCCESS_REPLY);
-  server.close();
+  await server.close();
 
   await expect(result).rejects.toMatchObject({code: 'unreachable'});
 });
