@@ -22,8 +22,18 @@ const transformIgnorePatterns = [
   `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
 ];
 
-/** Adds .mjs, which Jest's default pattern and the preset's omit. */
-const transform = {'\\.(m?js|tsx?)$': 'babel-jest'};
+/** Adds .mjs and .mts, which Jest's default pattern and the preset's omit. */
+const transform = {
+  '\\.(m?js|tsx?)$': 'babel-jest',
+  '\\.mts$': [
+    'babel-jest',
+    {
+      configFile: false,
+      presets: ['@babel/preset-typescript'],
+      plugins: ['@babel/plugin-transform-modules-commonjs'],
+    },
+  ],
+};
 
 module.exports = {
   testTimeout: 180_000,

@@ -83,7 +83,7 @@ body,
   html {
     display: grid;
     place-items: center;
-    overflow: hidden;
+    contain: paint;
     background: #e9e6e2;
   }
   body {
@@ -94,8 +94,9 @@ body,
     border-radius: 20px;
   }
   #app,
-  body > div > div {
-    overflow: hidden;
+  body > div > div,
+  [aria-modal] {
+    overflow: clip;
     border-radius: 20px;
   }
   #panel {
