@@ -73,7 +73,8 @@ function findCandidatesByLine(
   const candidates = lines.flatMap(line =>
     findPairCandidates(line, findValueCandidates(line.tokens), getPageLetters),
   );
-  return groupBy(scoreConsensus(candidates), pair => pair.line);
+  scoreConsensus(candidates);
+  return groupBy(candidates, pair => pair.line);
 }
 
 function findNewHeading(

@@ -36,7 +36,7 @@ function haveSameLabel(a: PairCandidate, b: PairCandidate): boolean {
 function scoreAgainstWindow(
   pair: PairCandidate,
   window: readonly PairCandidate[],
-): PairCandidate {
+): void {
   let neighbor: PairCandidate | undefined;
   let neighborDistanceM = Infinity;
   for (const other of window) {
@@ -55,25 +55,21 @@ function scoreAgainstWindow(
       ?.score ?? 0;
   const penalty =
     neighbor && haveSameLabel(pair, neighbor) ? REPEATED_LABEL_PENALTY : 0;
-  return {...pair, neighborDistanceM, score: pair.score + bonus - penalty};
+  pair.neighborDistanceM = neighborDistanceM;
+  pair.score += bonus - penalty;
 }
 
 /**
- * Corners lie close together, and labels, heights and distances do not. So a
- * candidate gains from a nearby one in the same notation.
+ * Corners lie close together, and labels, heights and distances do not. So each
+ * candidate's score is raised, in place, for a nearby one in the same notation.
  */
-export function scoreConsensus(
-  pairs: readonly PairCandidate[],
-): readonly PairCandidate[] {
-  if (pairs.length < 2) {
-    return pairs;
-  }
-  return [...groupBy(pairs, getNotationKey).values()].flatMap(group =>
-    group.map((pair, index) =>
+export function scoreConsensus(pairs: readonly PairCandidate[]): void {
+  for (const group of groupBy(pairs, getNotationKey).values()) {
+    group.forEach((pair, index) =>
       scoreAgainstWindow(
         pair,
         group.slice(Math.max(0, index - WINDOW_SIZE), index + WINDOW_SIZE + 1),
       ),
-    ),
-  );
+    );
+  }
 }
