@@ -4,7 +4,7 @@ import type {PdfRenderer} from '../../src/capture/services';
 import {CodedError} from '../../src/util/errors';
 
 /** What differs between pdf.js in the browser and in Node. */
-export interface PdfJsPlatform<Canvas> {
+interface PdfJsPlatform<Canvas> {
   startLoading(uri: string): Promise<PDFDocumentLoadingTask>;
   /** Returns the JPEG's URI. `quality` is from 1 to 100. */
   saveJpeg(canvas: Canvas, quality: number): Promise<string>;

@@ -37,9 +37,18 @@ test.each([
 test('trusts no single reading on a poor page', () => {
   const verdict = judgeReadings([createReading('-0.0154')], {
     format,
-    needsConfirmation: true,
+    isPoorPage: true,
   });
   expect(verdict.isDoubtful).toBe(true);
+});
+
+test('needs one fully confident reading on a poor page', () => {
+  const readings = [0.95, 0.96, 0.97].map(confidence =>
+    createReading('-0.0154', {confidence}),
+  );
+  expect(judgeReadings(readings, {format, isPoorPage: true}).isDoubtful).toBe(
+    true,
+  );
 });
 
 test('trusts no single reading of a coordinate in prose', () => {

@@ -40,7 +40,7 @@ function transcribeLine(
   return mapInSequence(cells, async cell => {
     const verdict = await reader.confirmCell(cell, line, {
       format: formats.get(cell),
-      needsConfirmation: isPoorPage && formats.has(cell),
+      isPoorPage: isPoorPage && formats.has(cell),
     });
     return {
       ...verdict,

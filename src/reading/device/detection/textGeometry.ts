@@ -3,7 +3,7 @@ import type {Vector} from '../math/transform';
 import type {Component} from './components';
 
 /** What a page's components show of its text, whichever way that runs. */
-export interface TextGeometry {
+interface TextGeometry {
   /** The clockwise angle of the lines, from -π/2 to π/2. */
   angleRad: number;
   /** The mean thickness along all components, in detector pixels; NaN with none. */

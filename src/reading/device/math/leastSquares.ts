@@ -1,4 +1,4 @@
-export interface Observation {
+interface Observation {
   features: number[];
   target: number;
 }

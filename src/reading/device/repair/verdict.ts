@@ -14,8 +14,8 @@ export interface Verdict {
 /** What the rest of the page says about a cell. */
 export interface CellContext {
   format?: ColumnFormat;
-  /** True when no single reading is to be trusted, however confident. */
-  needsConfirmation?: boolean;
+  /** True on a soft or worn page, where even confident readings can be wrong. */
+  isPoorPage?: boolean;
 }
 
 interface Vote extends Reading {
@@ -26,13 +26,8 @@ interface Vote extends Reading {
 }
 
 export const SINGLE_READING_CONFIDENCE = 0.98;
-/** The mean confidence that confirms a value, by the number of readings that agree. */
-const MIN_CONFIDENCE_BY_VOTE_COUNT = [
-  Infinity,
-  SINGLE_READING_CONFIDENCE,
-  0.93,
-  0.85,
-];
+/** The mean confidence that confirms a value when one, two or three readings agree. */
+const MIN_CONFIDENCES = [SINGLE_READING_CONFIDENCE, 0.93, 0.85];
 
 /** With no column to check it against, such a number is always read twice. */
 const COORDINATE_PATTERN = /\d°|\d{6}|(?<![\d.])\d+[.,]\d{4}/;
@@ -95,13 +90,23 @@ function computeErrorProbability(votes: Vote[]): number {
   return votes.reduce((product, vote) => product * (1 - vote.confidence), 1);
 }
 
+/** `votes` agree, and the most confident comes first. */
+function areConfident(votes: Vote[], isPoorPage: boolean): boolean {
+  const confidences = votes.map(vote => vote.confidence);
+  // A worn digit reads wrongly at every scale, but seldom with full confidence.
+  return (
+    computeMean(confidences) >= MIN_CONFIDENCES[votes.length - 1] &&
+    (!isPoorPage || confidences[0] >= SINGLE_READING_CONFIDENCE)
+  );
+}
+
 /**
  * Chooses among the readings of one cell. The result is always one of them,
  * and is doubtful unless every plausible reading gives the same value.
  */
 export function judgeReadings(
   readings: Reading[],
-  {format, needsConfirmation = false}: CellContext,
+  {format, isPoorPage = false}: CellContext,
 ): Verdict {
   const votes = sortBy(
     readings.map(reading => createVote(reading, format)),
@@ -115,14 +120,11 @@ export function judgeReadings(
   if (!winners) {
     return {text: votes[0].text, isDoubtful: true};
   }
-  const isUnconfirmed =
-    winners.length === 1 &&
-    (needsConfirmation || winners[0].needsConfirmation || votes.length > 1);
-  const isConfident =
-    computeMean(winners.map(vote => vote.confidence)) >=
-    MIN_CONFIDENCE_BY_VOTE_COUNT[winners.length];
-  return {
-    text: winners[0].text,
-    isDoubtful: groups.size > 1 || isUnconfirmed || !isConfident,
-  };
+  const needsConfirmation =
+    isPoorPage || winners[0].needsConfirmation || votes.length > 1;
+  const isConfirmed =
+    groups.size === 1 &&
+    (winners.length > 1 || !needsConfirmation) &&
+    areConfident(winners, isPoorPage);
+  return {text: winners[0].text, isDoubtful: !isConfirmed};
 }

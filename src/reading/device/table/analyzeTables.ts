@@ -1,4 +1,5 @@
 import type {CellReader} from '../cellReader';
+import type {Span} from '../layout/textBox';
 import {inferColumnFormat} from '../repair/columnFormat';
 import type {ColumnFormat} from '../repair/columnFormat';
 import {isNumeric} from './cell';
@@ -36,6 +37,16 @@ function assignFormats(
   }
 }
 
+/** Counts the filled columns. A cell fills no more of them than it has words. */
+function countValues(row: Line, columns: Span[]): number {
+  const filledColumns = row.flatMap(cell =>
+    columns
+      .filter(column => isInColumn(cell, column))
+      .slice(0, cell.reading.text.split(/[ |]/).length),
+  );
+  return new Set(filledColumns).size;
+}
+
 /** The first column is exempt, since a closing row often has no label. */
 function findIncompleteRows({rows, columns}: Table): Line[] {
   const requiredColumns = columns.slice(1).filter(column => {
@@ -45,10 +56,9 @@ function findIncompleteRows({rows, columns}: Table): Line[] {
     return filledRows.length >= MIN_REQUIRED_COLUMN_SHARE * rows.length;
   });
   return rows.filter(row => {
-    const lostColumns = requiredColumns.filter(
-      column => !row.some(cell => isInColumn(cell, column)),
-    );
-    return lostColumns.length > 0 && lostColumns.length <= MAX_LOST_CELL_COUNT;
+    const lostCount =
+      requiredColumns.length - countValues(row, requiredColumns);
+    return lostCount > 0 && lostCount <= MAX_LOST_CELL_COUNT;
   });
 }
 
