@@ -3,6 +3,7 @@ import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import * as onnx from 'onnxruntime-node';
 import sharp from 'sharp';
+import type {Sharp} from 'sharp';
 import {createDeviceReader, loadOnnxModel} from '../../src/reading/device';
 import type {GrayImage, ImageSize, OcrModels} from '../../src/reading/device';
 import type {TableReader} from '../../src/reading/tableReader';
@@ -34,16 +35,40 @@ export async function loadModels(): Promise<OcrModels> {
   return {runDetector, runRecognizer, dictionary};
 }
 
-export async function decodeImage(
-  uri: string,
+/** Extracts the channel first: in one pipeline, sharp would resize all three. */
+export async function extractGreenChannel(image: Sharp): Promise<GrayImage> {
+  const {data, info} = await image
+    .extractChannel('green')
+    .raw()
+    .toBuffer({resolveWithObject: true});
+  return {data, width: info.width, height: info.height, bytesPerPixel: 1};
+}
+
+export async function resizeImage(
+  image: GrayImage,
   {width, height}: ImageSize,
 ): Promise<GrayImage> {
-  const data = await sharp(fileURLToPath(uri))
+  if (image.width === width && image.height === height) {
+    return image;
+  }
+  const data = await sharp(image.data, {
+    raw: {width: image.width, height: image.height, channels: 1},
+  })
     .resize(width, height, {fit: 'fill', kernel: 'linear'})
-    .extractChannel('green')
+    .toColourspace('b-w')
     .raw()
     .toBuffer();
   return {data, width, height, bytesPerPixel: 1};
+}
+
+export async function decodeImage(
+  uri: string,
+  size: ImageSize,
+): Promise<GrayImage> {
+  return resizeImage(
+    await extractGreenChannel(sharp(fileURLToPath(uri))),
+    size,
+  );
 }
 
 export function createNodeDeviceReader(): TableReader {

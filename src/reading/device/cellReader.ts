@@ -6,9 +6,10 @@ import {getWidth} from './layout/textBox';
 import type {TextBox} from './layout/textBox';
 import {sortBy} from './math/statistics';
 import type {PageSurface} from './pageSource';
-import type {Recognize} from './recognition/recognizer';
+import {findNumericExcerpt, isWorthRereading} from './prose';
+import type {Reading, Recognize} from './recognition/recognizer';
 import type {View} from './recognition/views';
-import {judgeReadings} from './repair/verdict';
+import {getValueKey, judgeReadings} from './repair/verdict';
 import type {CellContext, Verdict} from './repair/verdict';
 import type {Cell} from './table/cell';
 
@@ -46,6 +47,24 @@ export function createCellReader(
   const recognizeInLine = (segments: Segment[], line: Cell[], view: View) =>
     recognize([...segments, ...selectContext(segments, line)], view);
 
+  async function rereadCell(
+    cell: Cell,
+    line: Cell[],
+    view: View,
+  ): Promise<Reading> {
+    const {text} = cell.reading;
+    const excerpt = findNumericExcerpt(cell);
+    if (excerpt) {
+      const [reading] = await recognize([excerpt], view);
+      if (
+        getValueKey(reading.text.replace(/[a-z]/gi, ' ')) === getValueKey(text)
+      ) {
+        return {...reading, text};
+      }
+    }
+    return (await recognizeInLine([cell], line, view))[0];
+  }
+
   return {
     findSegments: box => findSegments(surface, box),
     findLineSegments: boxes => findLineSegments(surface, boxes),
@@ -64,13 +83,12 @@ export function createCellReader(
     async confirmCell(cell, line, context) {
       const readings = [cell.reading];
       let verdict = judgeReadings(readings, context);
-      while (verdict.isDoubtful && readings.length < views.length) {
-        const [reading] = await recognizeInLine(
-          [cell],
-          line,
-          views[readings.length],
-        );
-        readings.push(reading);
+      while (
+        verdict.isDoubtful &&
+        readings.length < views.length &&
+        isWorthRereading(cell)
+      ) {
+        readings.push(await rereadCell(cell, line, views[readings.length]));
         verdict = judgeReadings(readings, context);
       }
       return isClipped(cell, surface)

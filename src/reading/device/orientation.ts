@@ -10,9 +10,11 @@ import type {Transform} from './math/transform';
 
 const SAMPLE_COUNT = 3;
 /** In text heights: long enough to hold a character that has no upside-down twin. */
-const SAMPLE_WIDTH_HEIGHTS = 9;
+const SAMPLE_WIDTH_HEIGHTS = 7;
 /** Upside-down text stays below this, so above it the other way is not tried. */
-const CERTAIN_LEGIBILITY = 0.95;
+const CERTAIN_LEGIBILITY = 0.9;
+/** A mark or a space, as a share of a digit's width. */
+const MARK_WIDTH = 0.45;
 
 type CreateReader = (imageToPage: Transform) => CellReader;
 
@@ -21,6 +23,10 @@ interface SampledDetection extends Detection {
   legibility: number;
   /** Characters in a stretch of text that is as wide as a digit is tall. */
   charDensity: number;
+}
+
+function measureLength(text: string): number {
+  return computeSum([...text].map(char => (/\w/.test(char) ? 1 : MARK_WIDTH)));
 }
 
 function selectSamples(boxes: TextBox[]): TextBox[] {
@@ -51,7 +57,8 @@ async function readSamples(
         cells.map(cell => cell.reading.legibility * getAspectRatio(cell)),
       ) / totalWidth,
     charDensity:
-      computeSum(cells.map(cell => cell.reading.text.length)) / totalWidth,
+      computeSum(cells.map(cell => measureLength(cell.reading.text))) /
+      totalWidth,
   };
 }
 

@@ -16,8 +16,10 @@ export interface PageSurface {
   pixelsToPage: Transform;
 }
 
-/** Bounds a decoded page to about 32 MB of RGBA. */
-const MAX_PIXEL_COUNT = 8_000_000;
+/** Bounds a decoded page to about 24 MB of RGBA. */
+const MAX_PIXEL_COUNT = 6_000_000;
+/** A smaller enlargement costs time and sharpness, and gains little. */
+const MIN_ENLARGEMENT = 1.3;
 
 export function getScale(from: ImageSize, to: ImageSize): Vector {
   return {x: to.width / from.width, y: to.height / from.height};
@@ -31,6 +33,9 @@ export function decodeAtScale(
     requestedScale,
     Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
   );
+  if (scale > 1 && scale < MIN_ENLARGEMENT) {
+    return decode({width, height});
+  }
   return decode({
     width: Math.ceil(width * scale),
     height: Math.ceil(height * scale),

@@ -24,7 +24,7 @@ export interface Segment extends Span {
 /** The size to which a box's height is resampled. */
 const BOX_HEIGHT_PX = 17;
 /** Its height in the decoded page: finer, so that picking pixels displaces no edge much. */
-const DECODED_BOX_HEIGHT_PX = 26;
+const DECODED_BOX_HEIGHT_PX = 24;
 /** Holds text 1.6 times as tall as the detector reports, and off its center. */
 const CROP_HEIGHT_PX = 48;
 /** The rows that lie within the text however the detector errs. */

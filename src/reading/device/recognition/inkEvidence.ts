@@ -1,6 +1,7 @@
 import type {InkBlob} from '../ink/blobs';
 import type {Segment} from '../ink/segments';
 import {getWidth, measureOverlap} from '../layout/textBox';
+import type {Span} from '../layout/textBox';
 import {restoreAngleMarks} from './angleMarks';
 import {joinGlyphs} from './greedyDecoder';
 import type {Glyph} from './greedyDecoder';
@@ -102,13 +103,23 @@ export function applyInkEvidence(
   segment: Segment,
   glyphs: Glyph[],
   locateGlyph: (glyph: Glyph) => number,
-): {glyphs: Glyph[]; hasUnreadInk: boolean} {
+): {glyphs: Glyph[]; hasUnreadInk: boolean; digitSpan?: Span} {
   const bandHeight = segment.band.bottom - segment.band.top;
   const blobs = labelBlobs(segment.blobs, glyphs, locateGlyph);
   restoreAngleMarks(blobs);
   restoreMinus(blobs);
   restoreSpaces(blobs, bandHeight);
+  const digitBlobs = blobs.filter(blob =>
+    blob.glyphs.some(({char}) => /\d/.test(char)),
+  );
   return {
+    digitSpan:
+      digitBlobs.length > 0
+        ? {
+            left: digitBlobs[0].left,
+            right: digitBlobs[digitBlobs.length - 1].right,
+          }
+        : undefined,
     glyphs: blobs.flatMap(blob => blob.glyphs),
     hasUnreadInk: blobs.some((_, index) =>
       isUnreadDigit(blobs, index, bandHeight),

@@ -1,4 +1,5 @@
 import type {Segment} from '../ink/segments';
+import type {Span} from '../layout/textBox';
 import {computeMean} from '../math/statistics';
 import {repairNotation} from '../repair/notation';
 import type {RunModel} from '../runtime';
@@ -20,6 +21,8 @@ export interface Reading {
   legibility: number;
   /** True when a digit-sized blob gave no character. */
   hasUnreadInk: boolean;
+  /** From the first digit to the last, in ink pixels. */
+  digitSpan?: Span;
 }
 
 /** Returns one reading for each of `segments`, of which there must be at least one. */
@@ -30,7 +33,7 @@ function decodeSlot(slot: Slot, inputFrames: Frame[]): Reading {
     slot.left / FRAME_WIDTH_PX,
     slot.right / FRAME_WIDTH_PX,
   );
-  const {glyphs, hasUnreadInk} = applyInkEvidence(
+  const {glyphs, hasUnreadInk, digitSpan} = applyInkEvidence(
     slot.segment,
     decodeGreedily(frames),
     ({frameIndex}) =>
@@ -45,6 +48,7 @@ function decodeSlot(slot: Slot, inputFrames: Frame[]): Reading {
     confidence: computeConfidence(frames, glyphs),
     legibility: computeMean(printed.map(glyph => glyph.probability)),
     hasUnreadInk,
+    digitSpan,
   };
 }
 

@@ -25,7 +25,8 @@ export const DEFAULT_VIEWS: View[] = [
 ];
 
 /** Characters for each digit height of width, in type that is not condensed. */
-const NORMAL_CHAR_DENSITY = 1.5;
+const NORMAL_CHAR_DENSITY = 1.35;
+const MIN_STRETCH = 0.85;
 const MAX_STRETCH = 1.3;
 
 /** The recognizer outputs one frame for this many input columns. */
@@ -42,9 +43,13 @@ export interface Slot extends Span {
   scale: Vector;
 }
 
-/** Widens the views for condensed type, whose characters would share frames. */
+/** Widens the views for condensed type, and narrows them for a typewriter's. */
 export function adaptViews(charDensity: number): View[] {
-  const stretch = clampValue(charDensity / NORMAL_CHAR_DENSITY, 1, MAX_STRETCH);
+  const stretch = clampValue(
+    charDensity / NORMAL_CHAR_DENSITY,
+    MIN_STRETCH,
+    MAX_STRETCH,
+  );
   return DEFAULT_VIEWS.map(view => ({
     ...view,
     unitWidthPx: stretch * view.unitWidthPx,

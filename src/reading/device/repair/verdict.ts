@@ -33,7 +33,7 @@ const MIN_CONFIDENCES = [SINGLE_READING_CONFIDENCE, 0.93, 0.85];
 const COORDINATE_PATTERN = /\d°|\d{6}|(?<![\d.])\d+[.,]\d{4}/;
 
 /** Returns the characters that decide a cell's value, without spelling variants. */
-function getValueKey(text: string): string {
+export function getValueKey(text: string): string {
   const parts =
     text.match(/-?\d(?:[.,]?\d)*|(?<![a-z])[a-z]{1,2}(?![a-z])/gi) ?? [];
   const isProse = /[a-z]{3}/i.test(text);
