@@ -85,11 +85,12 @@ function getCornerState(
 }
 
 export function buildCornerLabels(
+  idPrefix: string,
   points: readonly LabelledPoint[],
   selectedPoint?: LatLng,
 ): MapLabel[] {
   return points.map((point, index) => ({
-    id: `corner-${index}`,
+    id: `${idPrefix}-${index}`,
     position: point,
     text: point.label || String(index + 1),
     state: getCornerState(point, selectedPoint),

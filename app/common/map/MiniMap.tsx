@@ -30,7 +30,7 @@ export const MiniMap = memo(function MiniMapView({
   const {size, onLayout} = useLayoutSize();
   const camera = useMemo(() => size && fitCamera(points, size), [points, size]);
   const labels = useMemo(
-    () => buildCornerLabels(points, selectedPoint),
+    () => buildCornerLabels('preview', points, selectedPoint),
     [points, selectedPoint],
   );
   const overlays = useMemo(

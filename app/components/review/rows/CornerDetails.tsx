@@ -63,7 +63,7 @@ export function CornerDetails({
           {describeWarning(warning)}
         </AppText>
       ))}
-      {row.isDoubtful && (
+      {row.isDoubtful && !corner.error && (
         <Button
           variant="text"
           icon="checkmark-circle-outline"
