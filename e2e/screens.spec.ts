@@ -32,22 +32,22 @@ const CLAIMS = [
   }),
 ];
 
-async function visitEmptyScreens({page, t, press, audit}) {
-  await audit('map-empty');
+async function visitEmptyScreens({page, t, pressButton, checkScreen}) {
+  await checkScreen('map-empty');
   await page.getByRole('switch', {name: t('map.followUser')}).click();
-  await audit('map-denied');
+  await checkScreen('map-denied');
   await openTab(page, 'Markers');
-  await audit('markers-empty');
-  await press('markers.scan');
-  await audit('scan-denied');
-  await press('common.back');
+  await checkScreen('markers-empty');
+  await pressButton('markers.scan');
+  await checkScreen('scan-denied');
+  await pressButton('common.back');
   await openTab(page, 'Capture');
-  await audit('capture');
-  await press('capture.takePhoto');
-  await audit('capture-denied');
+  await checkScreen('capture');
+  await pressButton('capture.takePhoto');
+  await checkScreen('capture-denied');
 }
 
-async function visitReadingScreens({page, t, press, audit}) {
+async function visitReadingScreens({page, t, pressButton, checkScreen}) {
   await openTab(page, 'Capture');
   await pickFile(
     page,
@@ -55,92 +55,92 @@ async function visitReadingScreens({page, t, press, audit}) {
     'dev/samples/suriname-swapped.jpg',
   );
   await getButton(page, t('common.cancel')).waitFor();
-  await audit('reading');
-  await press('common.cancel');
-  await audit('reading-cancelled');
+  await checkScreen('reading');
+  await pressButton('common.cancel');
+  await checkScreen('reading-cancelled');
   await updateSimulation(page, {reader: 'model'});
-  await press('common.retry');
+  await pressButton('common.retry');
   await page.getByTestId('corner-row').first().waitFor();
-  await audit('review');
+  await checkScreen('review');
   await getButton(page, t('review.openPhoto')).first().click();
-  await audit('photo');
-  await press('common.back');
-  await press('review.addPage');
-  await audit('add-page');
-  await press('common.back');
-  await press('common.back');
+  await checkScreen('photo');
+  await pressButton('common.back');
+  await pressButton('review.addPage');
+  await checkScreen('add-page');
+  await pressButton('common.back');
+  await pressButton('common.back');
   await page.getByTestId('draft').scrollIntoViewIfNeeded();
-  await audit('capture-drafts');
+  await checkScreen('capture-drafts');
 }
 
-async function visitEditingScreens({page, t, press, audit}) {
+async function visitEditingScreens({page, t, pressButton, checkScreen}) {
   await openTab(page, 'Capture');
-  await press('capture.paste.title');
+  await pressButton('capture.paste.title');
   await getField(page, t('capture.paste.label')).fill(
     'Post;Easting;Northing\n1;699500;575000\n2;700500;576000\n3;700500;575000\n4;699500;576000\n5;699000;?',
   );
-  await audit('paste');
-  await press('capture.paste.submit');
-  await press('review.zone.choose');
-  await audit('zone');
+  await checkScreen('paste');
+  await pressButton('capture.paste.submit');
+  await pressButton('review.zone.choose');
+  await checkScreen('zone');
   await getField(page, t('review.zone.search')).fill('21N');
   await page
     .getByRole('button', {name: t('review.zone.north', {number: 21})})
     .click();
-  await audit('review-warnings');
-  await press('review.show');
-  await audit('row-editor');
-  await press('common.save');
-  await press('review.save.submit.polygon');
-  await audit('save');
+  await checkScreen('review-warnings');
+  await pressButton('review.show');
+  await checkScreen('row-editor');
+  await pressButton('common.save');
+  await pressButton('review.save.submit.polygon');
+  await checkScreen('save');
   await getField(page, t('common.name')).fill('Sara Kreek');
-  await press('review.save.submit.polygon');
-  await audit('save-warnings');
+  await pressButton('review.save.submit.polygon');
+  await checkScreen('save-warnings');
 }
 
-async function visitClaimScreens({page, t, press, audit}) {
+async function visitClaimScreens({page, t, pressButton, checkScreen}) {
   await page.getByRole('switch', {name: t('map.ruler.title')}).click();
   await page.mouse.click(100, 200);
   await page.mouse.click(220, 260);
-  await audit('map-ruler');
-  await press('map.download');
-  await audit('area-download');
+  await checkScreen('map-ruler');
+  await pressButton('map.download');
+  await checkScreen('area-download');
   await openTab(page, 'Markers');
-  await audit('markers');
+  await checkScreen('markers');
   await openClaim(page, LONG_NAME);
-  await audit('claim');
+  await checkScreen('claim');
   for (const key of ['claim.download', 'claim.rename', 'common.delete']) {
     await page.getByRole('button', {name: t(key)}).click();
-    await audit(key);
-    await press('common.close');
+    await checkScreen(key);
+    await pressButton('common.close');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
-  await press('share.shareQr');
-  await audit('share');
+  await pressButton('share.shareQr');
+  await checkScreen('share');
   const buffer = await page
     .getByRole('img', {name: t('share.qrCode')})
     .screenshot();
-  await press('share.scan.action');
-  await audit('scan');
+  await pressButton('share.scan.action');
+  await checkScreen('scan');
   await page
     .getByLabel('Camera frames')
     .setInputFiles({name: 'code.png', mimeType: 'image/png', buffer});
   await page.getByRole('heading', {name: t('share.import.title')}).waitFor();
-  await audit('import');
+  await checkScreen('import');
 }
 
-async function visitSettingsScreens({page, t, press, audit}) {
+async function visitSettingsScreens({page, t, pressButton, checkScreen}) {
   await openTab(page, 'Settings');
-  await audit('settings');
+  await checkScreen('settings');
   await page.getByRole('button', {name: t('settings.about.title')}).click();
-  await audit('about');
-  await press('common.back');
+  await checkScreen('about');
+  await pressButton('common.back');
   await page.getByRole('button', {name: t('settings.reader.title')}).click();
   await page
     .getByRole('switch', {name: t('settings.reader.useServer')})
     .click();
-  await press('common.save');
-  await audit('reader');
+  await pressButton('common.save');
+  await checkScreen('reader');
 }
 
 const TOURS = [
@@ -170,8 +170,8 @@ for (const {language, viewport, textScale} of VARIANTS) {
         await visitScreens({
           page,
           t,
-          press: key => getButton(page, t(key)).click(),
-          audit: screenName =>
+          pressButton: key => getButton(page, t(key)).click(),
+          checkScreen: screenName =>
             auditScreen(page, `${language}-${viewport.width}-${screenName}`),
         });
 

@@ -15,7 +15,7 @@ async function startRead(readerMode, pageCount = 1) {
   return {app, draftId: await app.capturePages(pageCount)};
 }
 
-async function restart(app) {
+async function restartApp(app) {
   await app.dispatch(persistDrafts());
   return startDraftHarness(app.services);
 }
@@ -98,7 +98,7 @@ test('discarding a draft during its read frees the queue', async () => {
 test('a read cut short by a restart resumes', async () => {
   const {app, draftId} = await startRead('hanging');
 
-  const restartedApp = await restart(app);
+  const restartedApp = await restartApp(app);
 
   expect(restartedApp.getDraft(draftId).pages).toMatchObject([
     {readStatus: 'reading', wasInterrupted: true},
@@ -108,7 +108,7 @@ test('a read cut short by a restart resumes', async () => {
 test('a read cut short twice is marked failed', async () => {
   const {app, draftId} = await startRead('hanging');
 
-  const restartedApp = await restart(await restart(app));
+  const restartedApp = await restartApp(await restartApp(app));
 
   expect(restartedApp.getDraft(draftId).pages).toMatchObject([
     {readStatus: 'failed', failure: 'interrupted'},
