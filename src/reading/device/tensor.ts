@@ -2,6 +2,11 @@ import type {FloatTensor, ImageSize} from './runtime';
 
 const CHANNEL_COUNT = 3;
 
+/** Views floats as integers, which an interpreter copies without allocating. */
+export function viewAsBits(values: Float32Array): Int32Array {
+  return new Int32Array(values.buffer, values.byteOffset, values.length);
+}
+
 /** Creates a model input whose three colour planes all hold what `drawPlane` draws. */
 export function createGrayTensor(
   {width, height}: ImageSize,

@@ -1,5 +1,5 @@
 import type {FloatTensor, GrayImage, ImageSize} from '../runtime';
-import {createGrayTensor} from '../tensor';
+import {createGrayTensor, viewAsBits} from '../tensor';
 
 /** PaddleOCR's default. A larger input is slower and splits lines into words. */
 export const DETECTOR_SIDE_PX = 960;
@@ -8,6 +8,10 @@ const DETECTOR_STRIDE_PX = 32;
 // ImageNet's statistics, averaged over the channels, in gray levels.
 const MEAN_LEVEL = 114;
 const LEVEL_DEVIATION = 57.6;
+const VALUE_BY_LEVEL = Float32Array.from(
+  {length: 256},
+  (_, level) => (level - MEAN_LEVEL) / LEVEL_DEVIATION,
+);
 
 /** Returns the valid input size that is nearest to `size` times `scale`. */
 export function getDetectorSize(
@@ -24,8 +28,10 @@ function normalizePixels(
   {data, bytesPerPixel}: GrayImage,
   plane: Float32Array,
 ): void {
-  for (let index = 0, count = plane.length; index < count; index++) {
-    plane[index] = (data[index * bytesPerPixel] - MEAN_LEVEL) / LEVEL_DEVIATION;
+  const values = viewAsBits(VALUE_BY_LEVEL);
+  const target = viewAsBits(plane);
+  for (let index = 0, count = target.length; index < count; index++) {
+    target[index] = values[data[index * bytesPerPixel]];
   }
 }
 

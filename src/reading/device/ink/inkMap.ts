@@ -72,9 +72,10 @@ export function createInkMap(
       const nextLevel = measurePaperLevel(crop, x + PAPER_BLOCK_WIDTH_PX);
       paperSlope = (nextLevel - paperLevel) / PAPER_BLOCK_WIDTH_PX;
     }
-    const gain = 255 / paperLevel;
+    const paper = Math.round(paperLevel);
+    const gain = 255 / paper;
     for (let index = x, end = data.length; index < end; index += width) {
-      data[index] = 255 - levels[index] * gain;
+      data[index] = (paper - levels[index]) * gain;
     }
   }
   const textLevels = sampleLevels({data, width, height}, textSpan, textBand);

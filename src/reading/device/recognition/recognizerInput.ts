@@ -3,7 +3,7 @@ import {getHeight} from '../ink/inkMap';
 import {getWidth} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
 import type {FloatTensor} from '../runtime';
-import {createGrayTensor} from '../tensor';
+import {createGrayTensor, viewAsBits} from '../tensor';
 import {convertToInkX, convertToInputX} from './views';
 import type {Slot} from './views';
 
@@ -55,8 +55,8 @@ function locateColumns(slot: Slot, span: Span) {
 function drawRow(
   levels: Uint8ClampedArray,
   {inkXs, weights}: ReturnType<typeof locateColumns>,
-  values: Float32Array,
-  target: Float32Array,
+  values: Int32Array,
+  target: Int32Array,
 ): void {
   for (let index = 0, count = inkXs.length; index < count; index++) {
     const x = inkXs[index];
@@ -74,8 +74,9 @@ function drawSlot(plane: Float32Array, planeWidth: number, slot: Slot): void {
   const bottom = Math.min(ink.height, band.bottom + marginPx);
   const span = getDrawnSpan(slot);
   const columns = locateColumns(slot, span);
-  const values = createValueTable(ink.strokeLevel);
+  const values = viewAsBits(createValueTable(ink.strokeLevel));
   const rowValues = new Float32Array(getWidth(span));
+  const rowBits = viewAsBits(rowValues);
   let drawnY = -1;
   for (let row = 0; row < INPUT_HEIGHT_PX; row++) {
     const offsetY = (row + 0.5 - INPUT_HEIGHT_PX / 2) / slot.scale.y;
@@ -84,7 +85,7 @@ function drawSlot(plane: Float32Array, planeWidth: number, slot: Slot): void {
       continue;
     }
     if (y !== drawnY) {
-      drawRow(ink.data.subarray(y * ink.width), columns, values, rowValues);
+      drawRow(ink.data.subarray(y * ink.width), columns, values, rowBits);
       drawnY = y;
     }
     plane.set(rowValues, row * planeWidth + span.left);
