@@ -45,8 +45,8 @@ export function MapWorkspace({size, claimToShow, onClaimShown}: Props) {
   const {moveCamera, ...camera} = useCameraControl(location.fix);
   const [panel, setPanel] = useState<Panel>('none');
   const [rulerPoints, setRulerPoints] = useState<LatLng[]>([]);
-  const content = useMapContent(claims, rulerPoints, location);
   const {zoom} = viewport ?? initialCamera;
+  const content = useMapContent(claims, rulerPoints, location, zoom);
 
   useEffect(() => {
     if (claimToShow) {
