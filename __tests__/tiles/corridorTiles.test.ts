@@ -67,7 +67,7 @@ test('every point within 1 km of a route has its tile at each zoom', () => {
 
 test('no tile of a corridor is much more than 1 km from the route', () => {
   const samples = sampleSegment(USER_POSITION, CLAIM_CENTER, 200);
-  const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+  const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
   const distancesM = listCorridorTiles(
     [USER_POSITION, CLAIM_CENTER],
@@ -77,8 +77,8 @@ test('no tile of a corridor is much more than 1 km from the route', () => {
     const [west, south, east, north] = tileToBBOX([x, y, z]);
     const measureToTileM = point =>
       measureDistanceM(point, {
-        lat: clamp(point.lat, south, north),
-        lng: clamp(point.lng, west, east),
+        lat: clampValue(point.lat, south, north),
+        lng: clampValue(point.lng, west, east),
       });
     return Math.min(...samples.map(measureToTileM));
   });

@@ -22,45 +22,50 @@ export function describeWarning(
   {t, formatArea, formatDistance, formatCountry}: WarningFormatters,
 ): string {
   const hasRow = warning.rowLabel !== undefined;
-  const translate = (key: MessageKey, placeholders?: Placeholders) =>
+  const translateMessage = (key: MessageKey, placeholders?: Placeholders) =>
     t(`warnings.${key}`, {row: warning.rowLabel ?? '', ...placeholders});
 
   switch (warning.kind) {
     case 'unparsed':
-      return translate(`unparsed.${warning.error}`);
+      return translateMessage(`unparsed.${warning.error}`);
     case 'doubt':
-      return translate(`doubt.${warning.subject}`);
+      return translateMessage(`doubt.${warning.subject}`);
     case 'outlier':
     case 'mismatch':
-      return translate(hasRow ? warning.kind : 'largeClaim', {
+      return translateMessage(hasRow ? warning.kind : 'largeClaim', {
         distance: formatDistance(warning.distanceM),
       });
     case 'crossing':
     case 'duplicate':
-      return translate(warning.kind, {otherRow: warning.otherRowLabel});
+      return translateMessage(warning.kind, {otherRow: warning.otherRowLabel});
     case 'area':
-      return translate('area', {
+      return translateMessage('area', {
         area: formatArea(warning.areaM2),
         statedArea: formatArea(warning.statedAreaM2),
       });
     case 'count':
-      return translate('count', {
+      return translateMessage('count', {
         statedCount: String(warning.statedCount),
         rowCount: String(warning.rowCount),
       });
     case 'gap':
-      return translate('gap', {missingRow: warning.missingLabel});
+      return translateMessage('gap', {missingRow: warning.missingLabel});
     case 'datum':
-      return translate(warning.isAmbiguous ? 'ambiguousDatum' : 'datum', {
-        datum: warning.datumName,
-      });
+      return translateMessage(
+        warning.isAmbiguous ? 'ambiguousDatum' : 'datum',
+        {
+          datum: warning.datumName,
+        },
+      );
     case 'region':
-      return translate('region', {country: formatCountry(warning.countryCode)});
+      return translateMessage('region', {
+        country: formatCountry(warning.countryCode),
+      });
     case 'hemisphere':
-      return translate(
+      return translateMessage(
         `${hasRow ? 'rowHemisphere' : 'hemisphere'}.${warning.axis}`,
       );
     default:
-      return translate(warning.kind);
+      return translateMessage(warning.kind);
   }
 }

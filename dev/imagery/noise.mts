@@ -10,7 +10,7 @@ function hashLatticePoint(x: number, y: number, seed: number): number {
   /* eslint-enable no-bitwise */
 }
 
-export function interpolate(
+export function interpolateValue(
   from: number,
   to: number,
   fraction: number,
@@ -27,13 +27,13 @@ function sampleValueNoise(x: number, y: number, seed: number): number {
   const left = Math.floor(x);
   const top = Math.floor(y);
   const fractionX = applySmoothstep(x - left);
-  return interpolate(
-    interpolate(
+  return interpolateValue(
+    interpolateValue(
       hashLatticePoint(left, top, seed),
       hashLatticePoint(left + 1, top, seed),
       fractionX,
     ),
-    interpolate(
+    interpolateValue(
       hashLatticePoint(left, top + 1, seed),
       hashLatticePoint(left + 1, top + 1, seed),
       fractionX,

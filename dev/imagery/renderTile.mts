@@ -1,6 +1,10 @@
 import {fileURLToPath} from 'node:url';
 import sharp from 'sharp';
-import {applySmoothstep, interpolate, sampleFractalNoise} from './noise.mts';
+import {
+  applySmoothstep,
+  interpolateValue,
+  sampleFractalNoise,
+} from './noise.mts';
 
 const TILE_SIZE_PX = 256;
 const CHANNEL_COUNT = 3;
@@ -42,9 +46,9 @@ function sampleBasemap(x: number, y: number, channel: number): number {
     channel;
   const bottom = top + info.width * CHANNEL_COUNT;
   const fractionX = column - Math.floor(column);
-  return interpolate(
-    interpolate(data[top], data[top + CHANNEL_COUNT], fractionX),
-    interpolate(data[bottom], data[bottom + CHANNEL_COUNT], fractionX),
+  return interpolateValue(
+    interpolateValue(data[top], data[top + CHANNEL_COUNT], fractionX),
+    interpolateValue(data[bottom], data[bottom + CHANNEL_COUNT], fractionX),
     row - Math.floor(row),
   );
 }
@@ -87,13 +91,13 @@ export function renderTile(
           8 * (sampleFractalNoise(CLEARINGS, x, y, maxFrequency) - 1),
         );
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-        const ground = interpolate(
+        const ground = interpolateValue(
           sampleBasemap(x, basemapY, channel) * brightness,
           CLEARING_COLOR[channel],
           clearing,
         );
         pixels[(row * TILE_SIZE_PX + column) * CHANNEL_COUNT + channel] =
-          interpolate(ground, RIVER_COLOR[channel], river);
+          interpolateValue(ground, RIVER_COLOR[channel], river);
       }
     }
   }

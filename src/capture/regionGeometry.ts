@@ -10,8 +10,8 @@ interface Size {
 export function padRegion(region: PageRegion): PageRegion {
   return {
     ...region,
-    width: region.width + 2 * region.height,
-    height: 1.5 * region.height,
+    width: region.width + region.height,
+    height: 1.25 * region.height,
   };
 }
 

@@ -22,7 +22,6 @@ export {listZoneOptions} from './grid/listZoneOptions';
 export {SURINAME_TM_ZONE_ID} from './grid/projection';
 export {InputLimitError} from './limits';
 export {getCountryName} from './origin/countryNames';
-export {findCountryCode} from './origin/region';
 export {appendTranscript} from './table/appendTranscript';
 export {
   DEFAULT_CHOICES,

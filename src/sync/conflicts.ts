@@ -1,5 +1,5 @@
 import type {Claim} from '../claims/claim';
-import {groupBy} from '../coordinates/collections';
+import {groupBy} from '../util/collections';
 import {getRootRevisionId, isConflictCopy} from './revisions';
 
 export interface SyncConflict {

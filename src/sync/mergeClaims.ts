@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {measureClaim} from '../claims/claim';
 import type {Claim} from '../claims/claim';
-import {groupBy} from '../coordinates/collections';
+import {groupBy} from '../util/collections';
 import type {SyncedClaim} from './claimFile';
 import {countCommonRevisions, getRootRevisionId} from './revisions';
 

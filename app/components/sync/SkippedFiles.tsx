@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {groupBy} from '../../../src/coordinates/collections';
+import {groupBy} from '../../../src/util/collections';
 import {selectIndexedFiles} from '../../../src/redux/syncSlice';
 import {Banner} from '../../common/Banner';
 import {useAppSelector} from '../../providers/storeHooks';

@@ -1,4 +1,4 @@
-import {findMedian, findMinBy, findMode, groupBy} from '../collections';
+import {findMedian, findMinBy, findMode, groupBy} from '../../util/collections';
 import type {Interpretation} from '../derivationTypes';
 import {isUtmRange} from '../grid/zones';
 import type {Direction, GeoAxis, Layout, PageFacts, Unit} from '../tableSchema';

@@ -1,6 +1,6 @@
 import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
 import type {Point} from '../../claims/point';
-import {groupBy} from '../collections';
+import {groupBy} from '../../util/collections';
 import type {Corner, Warning} from '../derivationTypes';
 import type {CornerRow, PageFacts} from '../tableSchema';
 import {createRowReference} from '../warnings/vertex';

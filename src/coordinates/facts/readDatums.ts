@@ -1,4 +1,4 @@
-import {createLazy} from '../collections';
+import {createLazy} from '../../util/collections';
 import {
   DATUM_SPELLINGS,
   ELLIPSOID_SPELLINGS,

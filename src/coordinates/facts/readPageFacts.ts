@@ -1,4 +1,4 @@
-import {removeDuplicates} from '../collections';
+import {removeDuplicates} from '../../util/collections';
 import {findCountryCodes} from '../origin/findCountryCodes';
 import {getLineText, isIdeograph} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';

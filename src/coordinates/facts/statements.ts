@@ -1,4 +1,4 @@
-import {removeDuplicates} from '../collections';
+import {removeDuplicates} from '../../util/collections';
 import type {Statements} from '../tableSchema';
 import {
   joinAcronyms,

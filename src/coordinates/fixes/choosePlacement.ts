@@ -1,4 +1,4 @@
-import {findMinBy} from '../collections';
+import {findMinBy} from '../../util/collections';
 import {convertParsedRow} from '../convert/convertRow';
 import type {ParsedRow} from '../convert/parseRow';
 import {findRowDirection, getLayout, getValueIndex} from '../convert/rowLayout';

@@ -5,7 +5,7 @@ import indonesian from 'i18n-iso-countries/langs/id.json';
 import dutch from 'i18n-iso-countries/langs/nl.json';
 import portuguese from 'i18n-iso-countries/langs/pt.json';
 import chinese from 'i18n-iso-countries/langs/zh.json';
-import {createLazy} from '../collections';
+import {createLazy} from '../../util/collections';
 import {foldText} from '../value/normalizeText';
 import type {CountryNames} from './countryNames';
 import {AMBIGUOUS_NAME_PATTERN, PLACE_NAMES} from './placeNames';

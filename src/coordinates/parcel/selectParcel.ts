@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '../../util/collections';
 import type {ParcelOption} from '../derivationTypes';
 import type {
   CornerRow,

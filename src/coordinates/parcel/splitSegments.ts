@@ -1,4 +1,4 @@
-import {findMode} from '../collections';
+import {findMode} from '../../util/collections';
 import type {ScannedLine} from '../scan/scanPage';
 import type {Entry} from '../table/entry';
 import {isNextLabel, parseLabel} from '../table/labelSequence';

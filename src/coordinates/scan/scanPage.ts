@@ -1,5 +1,5 @@
 import type {Transcript} from '../../reading/transcript';
-import {createLazy, groupBy} from '../collections';
+import {createLazy, groupBy} from '../../util/collections';
 import {readHeading} from '../heading/readHeading';
 import type {Heading} from '../heading/readHeading';
 import {readCaption, readGisHeading} from '../heading/readInlineHeading';

@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '../../util/collections';
 import {METRES_PER_DEGREE} from '../value/numeral';
 import type {PairCandidate} from './findPairCandidates';
 

@@ -1,4 +1,4 @@
-import {findMinBy} from '../collections';
+import {findMinBy} from '../../util/collections';
 import {MIN_EASTING_M} from '../value/numeral';
 import {readZone} from '../value/parseValue';
 import type {PairCandidate} from './findPairCandidates';

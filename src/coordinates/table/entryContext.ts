@@ -1,5 +1,5 @@
 import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
-import {findMode, splitWhere} from '../collections';
+import {findMode, splitWhere} from '../../util/collections';
 import {getLineText} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 import type {Entry} from './entry';
@@ -14,11 +14,13 @@ const TITLE_LINE_COUNT = 2;
 /** True for a starting point such as `P.P.` to which the last row's side, `4-PP`, returns. */
 function isClosedOn(entry: Entry, entries: readonly Entry[]): boolean {
   const last = entries[entries.length - 1];
-  const compact = (text: string) => text.replace(/[. ]/g, '');
+  const removeSeparators = (text: string) => text.replace(/[. ]/g, '');
   return (
     entry === entries[0] &&
     entry.label !== '' &&
-    compact(last.rawText).includes(compact(`${last.label}-${entry.label}`))
+    removeSeparators(last.rawText).includes(
+      removeSeparators(`${last.label}-${entry.label}`),
+    )
   );
 }
 

@@ -1,4 +1,4 @@
-import {findMode, groupBy} from '../collections';
+import {findMode, groupBy} from '../../util/collections';
 import type {Entry} from './entry';
 
 const MIN_ROW_COUNT = 3;

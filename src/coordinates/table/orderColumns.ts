@@ -1,4 +1,4 @@
-import {splitWhere} from '../collections';
+import {splitWhere} from '../../util/collections';
 import {measureSpacing} from './entry';
 import type {Entry} from './entry';
 import {isNextLabel} from './labelSequence';

@@ -1,4 +1,4 @@
-import {splitWhere} from '../collections';
+import {splitWhere} from '../../util/collections';
 import {formatScannedValue, getSignedMagnitude} from '../scan/attachAffixes';
 import {isCornerWord, isDestinationWord} from '../scan/vocabulary';
 import type {Numeral} from '../value/numeral';

@@ -1,7 +1,7 @@
 import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
 import type {ClaimKind} from '../../claims/point';
 import type {LatLng} from '../../geo/types';
-import {findMinBy, groupBy} from '../collections';
+import {findMinBy, groupBy} from '../../util/collections';
 import type {Warning} from '../derivationTypes';
 import {findCrossing} from './findCrossing';
 import type {PlanePoint} from './findCrossing';

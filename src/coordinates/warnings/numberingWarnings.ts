@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '../../util/collections';
 import {isBlankRow} from '../convert/parseRow';
 import type {Warning} from '../derivationTypes';
 import {parseLabels} from '../table/labelSequence';

@@ -1,6 +1,6 @@
 import {unwrapLongitude} from '../../geo/bounds';
 import {measureDistanceM} from '../../geo/geodesic';
-import {findMedian} from '../collections';
+import {findMedian} from '../../util/collections';
 import type {Warning} from '../derivationTypes';
 import type {Vertex} from './vertex';
 

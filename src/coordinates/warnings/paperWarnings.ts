@@ -1,4 +1,4 @@
-import {findMinBy} from '../collections';
+import {findMinBy} from '../../util/collections';
 import {getRowZone} from '../convert/convertMetres';
 import type {Warning} from '../derivationTypes';
 import {isUtmRange} from '../grid/zones';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ListRenderItemInfo} from 'react-native';
 import type {CornerRow} from '../../../../src/coordinates';
-import {groupBy} from '../../../../src/coordinates/collections';
+import {groupBy} from '../../../../src/util/collections';
 import {KeyboardAwareList} from '../../../common/KeyboardAwareList';
 import {spacing} from '../../../styles/theme';
 import type {ReviewProps} from '../reviewProps';

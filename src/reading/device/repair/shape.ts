@@ -1,4 +1,4 @@
-import {findMode} from '../../../coordinates/collections';
+import {findMode} from '../../../util/collections';
 import {isWellFormed} from './notation';
 
 /** Returns `text` unsigned, with 9 for each digit and A for each letter. */

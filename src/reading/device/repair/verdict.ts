@@ -1,4 +1,4 @@
-import {groupBy} from '../../../coordinates/collections';
+import {groupBy} from '../../../util/collections';
 import {computeMean, sortBy} from '../math/statistics';
 import type {Reading} from '../recognition/recognizer';
 import {applyFormat} from './columnFormat';

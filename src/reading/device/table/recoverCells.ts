@@ -1,4 +1,4 @@
-import {findMinBy} from '../../../coordinates/collections';
+import {findMinBy} from '../../../util/collections';
 import type {CellReader} from '../cellReader';
 import {hasFullHeight} from '../ink/segments';
 import {
