@@ -56,6 +56,7 @@ test.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])(
 
 test.each([
   'fuso 18S',
+  "UTM zone' 18 L",
   'Zone 18L',
   'Zona 18, Hemisferio Sur',
   'Perú, zona 18',
