@@ -1,4 +1,5 @@
 import {expect, test} from '@playwright/test';
+import sharp from 'sharp';
 import answers from '../dev/samples/answers.json';
 import {startStubReadingServer} from '../dev/stubs/stubReadingServer';
 import {
@@ -106,6 +107,26 @@ test.describe('with the on-device model', () => {
       'No coordinates were found',
     );
     await expect(getButton(page.getByRole('alert'), 'Retake')).toBeVisible();
+  });
+
+  test('retaking a blurred photo replaces its draft', async ({page}) => {
+    const buffer = await sharp('dev/samples/suriname-swapped.jpg')
+      .blur(4)
+      .toBuffer();
+    await openTab(page, 'Capture');
+    await pickFile(page, 'Take a photo', {
+      name: 'blurred.jpg',
+      mimeType: 'image/jpeg',
+      buffer,
+    });
+    await expect(page.getByText(/The photo is (too )?blurred/)).toBeVisible();
+
+    await getButton(page, 'Retake').click();
+    await pickFile(page, 'Take a photo', 'dev/samples/suriname-swapped.jpg');
+
+    await expectPositions(page.getByTestId('corner-position'), SURINAME_POINTS);
+    await getButton(page, 'Back').click();
+    await expect(page.getByTestId('draft')).toHaveCount(1);
   });
 
   test('only the chosen pages of a long PDF are read', async ({

@@ -17,6 +17,8 @@ export const review = {
   flaggedRows_other: '{{count, number}} rows need checking.',
   draftNotStored:
     'This draft could not be stored, and will be lost if the app closes. Free up some space on the phone.',
+  tooBlurred:
+    'The photo is too blurred to read. Hold the phone still in good light, and take it again.',
   noCoordinates:
     'No coordinates were found. Take a sharp photo of the page with the table, or type the points.',
   emptyPages_one:

@@ -18,6 +18,7 @@ export const review: typeof english = {
   flaggedRows_one: '有 {{count, number}} 行需要核对。',
   flaggedRows_other: '有 {{count, number}} 行需要核对。',
   draftNotStored: '草稿未能存储，关闭应用后会丢失。请清理手机存储空间。',
+  tooBlurred: '照片太模糊，无法识别。请在光线充足处拿稳手机重拍。',
   noCoordinates: '没有找到坐标。请清晰地拍摄有坐标表的那一页，或手动输入坐标。',
   emptyPages_one:
     '第 {{numbers}} 页没有找到拐点。如果上面有拐点，请重新添加或手动输入。',

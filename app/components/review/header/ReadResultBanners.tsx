@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {findUnreadPage} from '../../../../src/capture/draft';
-import type {Draft} from '../../../../src/capture/draft';
 import {resolveLateTranscripts} from '../../../../src/capture/draftEdits';
 import {Banner} from '../../../common/Banner';
+import type {ReviewProps} from '../reviewProps';
 import {useEditDraft} from '../useEditDraft';
 
 const LATE_RESOLUTIONS = ['dismiss', 'append', 'replace'] as const;
 
 /** What the user should know about the pages that have been read. */
-export function ReadResultBanners({draft}: {draft: Draft}) {
+export function ReadResultBanners({draft, derivation}: ReviewProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const editDraft = useEditDraft(draft.id);
@@ -34,10 +34,11 @@ export function ReadResultBanners({draft}: {draft: Draft}) {
     );
   }
   if (emptyPageNumbers.length > 0 && draft.table.rows.length === 0) {
+    const isBlurred = derivation.warnings.some(({kind}) => kind === 'blurred');
     return (
       <Banner
         tone="danger"
-        message={t('review.noCoordinates')}
+        message={t(isBlurred ? 'review.tooBlurred' : 'review.noCoordinates')}
         actions={[
           {
             label: t('review.retake'),

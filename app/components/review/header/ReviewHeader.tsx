@@ -31,13 +31,15 @@ export function ReviewHeader({
         <Banner tone="danger" message={t('review.draftNotStored')} />
       )}
       <ReadStatus draft={review.draft} />
-      <ReadResultBanners draft={review.draft} />
+      <ReadResultBanners {...review} />
       <FixBanners {...review} />
       {review.derivation.rows.length > 0 && (
         <PreviewCard {...review} selectedRowId={selectedRowId} />
       )}
       <ChoiceBanners {...review} onAsk={onAsk} />
-      <WarningBanners {...review} onShowRow={onShowRow} />
+      {review.draft.table.rows.length > 0 && (
+        <WarningBanners {...review} onShowRow={onShowRow} />
+      )}
     </View>
   );
 }
