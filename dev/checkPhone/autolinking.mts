@@ -14,5 +14,5 @@ interface AutolinkingConfig {
 
 /** The output of the command that Gradle and CocoaPods run to find native libraries. */
 export const getAutolinkingConfig = memoizeResult((): AutolinkingConfig =>
-  JSON.parse(runReactNativeCli('config')),
+  JSON.parse(runReactNativeCli(['config'])),
 );

@@ -23,7 +23,7 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES
 /** Uses the options with which Gradle and Xcode bundle for Hermes. */
 function buildReleaseBundle(platform: PhonePlatform) {
   const path = `${OUTPUT_DIRECTORY}/${platform}.jsbundle`;
-  runReactNativeCli(
+  runReactNativeCli([
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
@@ -31,7 +31,7 @@ function buildReleaseBundle(platform: PhonePlatform) {
     '--entry-file=index.js',
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
-  );
+  ]);
   const {sources}: {sources: string[]} = JSON.parse(readText(`${path}.map`));
   return {
     path,

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
-import {basename} from 'node:path';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {basename, join} from 'node:path';
 import {
   assertEmpty,
   assertFileContains,
@@ -27,11 +29,16 @@ const moduleNames = listFiles(codegenConfig.jsSrcsDir, /\/Native\w+\.ts$/).map(
 /** Runs codegen for the app and its libraries, and returns a reader of its output. */
 function runCodegen(platform: PhonePlatform): (fileName: string) => string {
   const outputDirectory = `${OUTPUT_DIRECTORY}/codegen-${platform}`;
-  runReactNativeCli(
-    'codegen',
-    `--platform=${platform}`,
-    `--outputPath=${outputDirectory}`,
-  );
+  // Codegen creates a temporary directory for each library and deletes none.
+  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'cornerpost-codegen-'));
+  try {
+    runReactNativeCli(
+      ['codegen', `--platform=${platform}`, `--outputPath=${outputDirectory}`],
+      {TMPDIR: temporaryDirectory, TEMP: temporaryDirectory},
+    );
+  } finally {
+    rmSync(temporaryDirectory, {recursive: true});
+  }
   const paths = listFiles(outputDirectory);
   return fileName =>
     readText(

@@ -66,19 +66,28 @@ export function assertFileContains(path: string, text: string): void {
 }
 
 /** Returns stdout. On a non-zero exit code, throws an error that includes stderr. */
-export function runCommand(file: string, args: string[]): string {
+export function runCommand(
+  file: string,
+  args: string[],
+  variables: Record<string, string> = {},
+): string {
   return execFileSync(file, args, {
+    env: {...process.env, ...variables},
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: Infinity,
   });
 }
 
-export function runReactNativeCli(...args: string[]): string {
-  return runCommand(process.execPath, [
-    'node_modules/react-native/cli.js',
-    ...args,
-  ]);
+export function runReactNativeCli(
+  args: string[],
+  variables?: Record<string, string>,
+): string {
+  return runCommand(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...args],
+    variables,
+  );
 }
 
 /** Returns a function that calls `compute` on first use and caches the result. */
