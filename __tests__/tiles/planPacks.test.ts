@@ -5,6 +5,7 @@ import {computeClaimCentroid} from '../../src/tiles/geometry/claimGeometry';
 import {listViewTiles} from '../../src/tiles/geometry/viewTiles';
 import {buildPack, listPackTiles} from '../../src/tiles/pack';
 import {
+  isSameArea,
   planAreaPack,
   planClaimPack,
   planRoutePack,
@@ -140,5 +141,19 @@ test.each([
   expect(computeClaimCentroid({kind, points})).toEqual({
     lat: expect.closeTo(lat),
     lng: expect.closeTo(lng),
+  });
+});
+
+describe('isSameArea', () => {
+  const pack = planAreaPack(buildView(), 18);
+
+  test('ignores a relayout that adds no tile', () => {
+    const view = buildView({size: {width: 390, height: 782}});
+    expect(isSameArea(pack, planAreaPack(view, 18))).toBe(true);
+  });
+
+  test('is false once the frame needs another tile', () => {
+    const view = buildView({size: {width: 390, height: 1040}});
+    expect(isSameArea(pack, planAreaPack(view, 18))).toBe(false);
   });
 });

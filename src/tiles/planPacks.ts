@@ -1,7 +1,7 @@
 import type {Claim} from '../claims/claim';
 import {toLngLat} from '../map/camera';
 import {computeRequiredBounds} from './geometry/boxes';
-import {countBoxTiles} from './geometry/boxTiles';
+import {countBoxTiles, haveSameTiles} from './geometry/boxTiles';
 import {computeClaimBox} from './geometry/claimGeometry';
 import {computeViewBounds, getDrawnZoom} from './geometry/viewTiles';
 import type {CameraView} from './geometry/viewTiles';
@@ -38,8 +38,9 @@ export function planAreaPack(
   return {kind: 'area', bbox, minZoom: 0, maxZoom, tileCount};
 }
 
-export function isSameArea(a: PackPlan, b: PackPlan): boolean {
-  return a.bbox.every((edge, index) => edge === b.bbox[index]);
+/** Compares tiles and not edges, which move with every relayout of the map. */
+export function isSameArea(pack: PackPlan, plan: PackPlan): boolean {
+  return haveSameTiles(pack.bbox, plan.bbox, plan.maxZoom);
 }
 
 /** Lowers the top zoom until the pack fits MAX_PACK_TILE_COUNT. */

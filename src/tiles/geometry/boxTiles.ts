@@ -30,6 +30,18 @@ export function countBoxTiles(bbox: BoundingBox, maxZoom: number): number {
   );
 }
 
+/** True if `listBoxTiles` returns the same tiles for both boxes. */
+export function haveSameTiles(
+  a: BoundingBox,
+  b: BoundingBox,
+  maxZoom: number,
+): boolean {
+  return (
+    JSON.stringify(listTileRanges(a, maxZoom)) ===
+    JSON.stringify(listTileRanges(b, maxZoom))
+  );
+}
+
 /** Lists the tiles that overlap `bbox`, from zoom 0 up to `maxZoom`. */
 export function listBoxTiles(bbox: BoundingBox, maxZoom: number): Tile[] {
   const tiles: Tile[] = [];
