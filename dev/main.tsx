@@ -11,6 +11,9 @@ function getElement(id: string): HTMLElement {
   return element;
 }
 
+// A phone has the font before the first frame. A late font shifts the layout.
+await document.fonts.load('1em Ionicons');
+
 createRoot(getElement('app')).render(
   <App services={createBrowserServices()} />,
 );
