@@ -1,6 +1,7 @@
 import {MAX_POINT_COUNT} from '../claims/point';
 import type {Transcript} from '../reading/transcript';
 import {CodedError} from '../util/errors';
+import {countUtf8Bytes} from '../util/utf8';
 
 export const MAX_TEXT_BYTES = 2 * 1024 * 1024;
 const MAX_BYTES_PER_CODE_UNIT = 3;
@@ -11,15 +12,6 @@ const VALUE_PATTERN = /\d[.,°]\d|\d{6}/;
 export class InputLimitError extends CodedError<
   'textTooLarge' | 'tooManyCorners'
 > {}
-
-function countUtf8Bytes(text: string): number {
-  let byteCount = 0;
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    byteCount += 1 + Number(code >= 0x80) + Number(code >= 0x800);
-  }
-  return byteCount;
-}
 
 export function assertTextSize(text: string): void {
   if (text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_TEXT_BYTES) {

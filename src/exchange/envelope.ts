@@ -19,10 +19,6 @@ export interface EnvelopeFormat<Body> {
 export type DecodeFailure = 'foreign' | 'damaged' | 'newerFormat';
 export type DecodeResult<Value> = {value: Value} | {failure: DecodeFailure};
 
-export function countUtf8Bytes(text: string): number {
-  return utf8ToBytes(text).length;
-}
-
 /** Returns the start of the SHA-256 of `value` as compact JSON, in hex. */
 export function computeChecksum(value: unknown): string {
   const digest = sha256(utf8ToBytes(JSON.stringify(value)));

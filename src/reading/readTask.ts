@@ -1,3 +1,5 @@
+import {TimeoutError} from 'p-timeout';
+import {runWithTimeout} from '../util/cancellation';
 import {ReadError} from './readError';
 
 export const READ_TIMEOUT_MS = 30_000;
@@ -15,23 +17,22 @@ export function startReadTask<Result>(
   read: (signal: AbortSignal) => Promise<Result>,
 ): ReadTask<Result> {
   const controller = new AbortController();
-  let abortError = new ReadError('cancelled', 'The read was cancelled');
-
-  const timer = setTimeout(() => {
-    abortError = new ReadError(
-      'timeout',
-      `The read exceeded ${READ_TIMEOUT_MS} ms`,
+  const cancellation = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener('abort', () =>
+      reject(new ReadError('cancelled', 'The read was cancelled')),
     );
-    controller.abort();
-  }, READ_TIMEOUT_MS);
-  const aborted = new Promise<never>((_resolve, reject) => {
-    controller.signal.addEventListener('abort', () => reject(abortError));
   });
-
+  const reading = runWithTimeout(
+    read,
+    READ_TIMEOUT_MS,
+    controller.signal,
+  ).catch(error => {
+    throw error instanceof TimeoutError
+      ? new ReadError('timeout', `The read exceeded ${READ_TIMEOUT_MS} ms`)
+      : error;
+  });
   return {
-    result: Promise.race([aborted, read(controller.signal)]).finally(() =>
-      clearTimeout(timer),
-    ),
+    result: Promise.race([cancellation, reading]),
     cancel: () => controller.abort(),
   };
 }

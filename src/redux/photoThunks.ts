@@ -8,6 +8,9 @@ import type {AppThunk} from './store';
  */
 export function deleteUnusedPhotos(photos: SourcePhoto[]): AppThunk {
   return async (_dispatch, getState, {services}) => {
+    if (photos.length === 0) {
+      return;
+    }
     const state = getState();
     const drafts = Object.values({
       ...state.drafts.storedById,

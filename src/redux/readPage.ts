@@ -27,7 +27,7 @@ export function selectReaderName(
   );
 }
 
-function transcribePage(
+function runReader(
   page: DraftPage,
   readerName: ReaderName,
   signal: AbortSignal,
@@ -78,7 +78,7 @@ function applyTranscript(
 }
 
 /** Reads one page and records the outcome on it. Never rejects. */
-export function readPage(draftId: string, page: DraftPage): AppThunk {
+export function readDraftPage(draftId: string, page: DraftPage): AppThunk {
   return async (dispatch, getState, {activeReads}) => {
     const changePage = (changes: Partial<DraftPage>) =>
       dispatch(pageChanged({draftId, pageId: page.id, changes}));
@@ -87,7 +87,7 @@ export function readPage(draftId: string, page: DraftPage): AppThunk {
     dispatch(readProgressChanged(0));
     changePage({readStatus: 'reading'});
     const task = startReadTask(signal =>
-      dispatch(transcribePage(page, readerName, signal)),
+      dispatch(runReader(page, readerName, signal)),
     );
     activeReads.set(draftId, task);
     try {

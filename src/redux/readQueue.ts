@@ -4,7 +4,7 @@ import {getRetryDelayMs} from '../capture/readPolicy';
 import {pageChanged, selectDrafts} from './draftsSlice';
 import type {PageKey} from './draftsSlice';
 import {addAppListener} from './listeners';
-import {readPage, selectReaderName} from './readPage';
+import {readDraftPage, selectReaderName} from './readPage';
 import type {AppThunk, RootState} from './store';
 
 export function selectIsWaitingForNetwork(
@@ -42,7 +42,7 @@ const queueListener = addAppListener({
       next;
       next = selectNextRead(getState())
     ) {
-      await dispatch(readPage(next.draftId, next.page));
+      await dispatch(readDraftPage(next.draftId, next.page));
     }
     subscribe();
   },

@@ -1,4 +1,4 @@
-import {countUtf8Bytes} from '../exchange/envelope';
+import {countUtf8Bytes} from '../util/utf8';
 import {decodeClaimFile} from './claimFile';
 import type {SyncedClaim} from './claimFile';
 import {indexClaimFile, mayBecomeReadable} from './fileIndex';

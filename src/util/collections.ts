@@ -21,11 +21,6 @@ export function findMode<Value>(
   return mode;
 }
 
-/** Returns the lower median of a non-empty list. */
-export function findMedian(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
-}
-
 /** Returns the item with the lowest cost; the earliest wins a tie. */
 export function findMinBy<Item>(
   items: readonly Item[],

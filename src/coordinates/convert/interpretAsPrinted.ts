@@ -1,4 +1,5 @@
-import {findMedian, findMinBy, findMode, groupBy} from '../../util/collections';
+import {findMinBy, findMode, groupBy} from '../../util/collections';
+import {computeMedian} from '../../util/statistics';
 import type {Interpretation} from '../derivationTypes';
 import {isUtmRange} from '../grid/zones';
 import type {Direction, GeoAxis, Layout, PageFacts, Unit} from '../tableSchema';
@@ -138,7 +139,7 @@ export function findCentralRow(
     return usableRows[0];
   }
   const medians = [0, 1].map(index =>
-    findMedian(usableRows.map(row => getValue(row, index))),
+    computeMedian(usableRows.map(row => getValue(row, index))),
   );
   return findMinBy(usableRows, row =>
     Math.hypot(getValue(row, 0) - medians[0], getValue(row, 1) - medians[1]),

@@ -1,6 +1,6 @@
 import {unwrapLongitude} from '../../geo/bounds';
 import {measureDistanceM} from '../../geo/geodesic';
-import {findMedian} from '../../util/collections';
+import {computeMedian} from '../../util/statistics';
 import type {Warning} from '../derivationTypes';
 import type {Vertex} from './vertex';
 
@@ -42,7 +42,7 @@ export function findOutlierWarnings(vertices: readonly Vertex[]): Warning[] {
   if (outliers.length === 0) {
     return [];
   }
-  const center = {lat: findMedian(lats), lng: findMedian(lngs)};
+  const center = {lat: computeMedian(lats), lng: computeMedian(lngs)};
   const radiiM = vertices
     .map(vertex => measureDistanceM(vertex, center))
     .sort((a, b) => a - b);

@@ -4,7 +4,7 @@ import {findSegments, getAspectRatio} from './ink/segments';
 import type {Segment} from './ink/segments';
 import {getWidth} from './layout/textBox';
 import type {TextBox} from './layout/textBox';
-import {sortBy} from './math/statistics';
+import {sortBy} from '../../util/statistics';
 import type {PageSurface} from './pageSource';
 import {findNumericExcerpt, isWorthRereading} from './prose';
 import type {Reading, Recognize} from './recognition/recognizer';

@@ -4,7 +4,7 @@ import {getAspectRatio} from './ink/segments';
 import {transformDetection} from './layout/pageLayout';
 import {getWidth, sliceBox} from './layout/textBox';
 import type {TextBox} from './layout/textBox';
-import {computeSum, sortBy} from './math/statistics';
+import {computeSum, sortBy} from '../../util/statistics';
 import {createRotation} from './math/transform';
 import type {Transform} from './math/transform';
 

@@ -1,4 +1,4 @@
-import {waitForDelay} from '../cancellation';
+import {waitForDelay} from '../../util/cancellation';
 import type {TileResponse} from '../services';
 
 const MAX_DELAY_MS = 60_000;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import {v4 as createUuid} from 'uuid';
 import type {Tile} from '../geometry/tile';
 import {getTileKey} from '../geometry/tile';
-import {runWithTimeout} from '../cancellation';
+import {runWithTimeout} from '../../util/cancellation';
 import type {TileSource} from '../services';
 import type {TileStorageServices} from '../storage/columnStore';
 import type {TileStore} from '../storage/tileStore';

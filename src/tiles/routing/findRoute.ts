@@ -1,6 +1,6 @@
 import {measureDistanceM} from '../../geo/geodesic';
 import type {LatLng} from '../../geo/types';
-import {runWithTimeout} from '../cancellation';
+import {runWithTimeout} from '../../util/cancellation';
 import type {PackPlan} from '../pack';
 import type {Router} from '../services';
 import {toLatLng} from './lineString';

@@ -1,5 +1,5 @@
 import type {TextBox} from '../layout/textBox';
-import {computeMean} from '../math/statistics';
+import {computeMean} from '../../../util/statistics';
 import type {Vector} from '../math/transform';
 import type {Component} from './components';
 

@@ -1,4 +1,4 @@
-import {computeSum} from '../math/statistics';
+import {computeSum} from '../../../util/statistics';
 import type {Vector} from '../math/transform';
 import type {Component} from './components';
 

@@ -1,5 +1,5 @@
 import {measureOverlap} from '../layout/textBox';
-import {listAdjacentPairs} from '../math/statistics';
+import {listAdjacentPairs} from '../../../util/statistics';
 import {findBlobs} from './blobs';
 import type {InkBlob} from './blobs';
 import {getHeight} from './inkMap';

@@ -1,5 +1,5 @@
 import type {Span} from '../layout/textBox';
-import {computeQuantile} from '../math/statistics';
+import {computeQuantile} from '../../../util/statistics';
 import type {ImageSize} from '../runtime';
 import type {Crop} from './crop';
 

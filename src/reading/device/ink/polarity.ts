@@ -1,5 +1,5 @@
 import type {Span} from '../layout/textBox';
-import {computeMean, computeMedian} from '../math/statistics';
+import {computeMean, computeMedian} from '../../../util/statistics';
 import type {Crop} from './crop';
 import {sampleLevels} from './inkMap';
 import type {Band} from './inkMap';

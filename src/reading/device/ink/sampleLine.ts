@@ -1,5 +1,5 @@
 /* eslint no-bitwise: ["error", {"allow": [">>"]}] -- fixed-point arithmetic */
-import {clampValue} from '../math/statistics';
+import {clampValue} from '../../../util/statistics';
 import type {Vector} from '../math/transform';
 import type {GrayImage} from '../runtime';
 

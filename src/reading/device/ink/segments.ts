@@ -1,6 +1,6 @@
 import {getWidth, measureOverlap, sliceBox} from '../layout/textBox';
 import type {Span, TextBox} from '../layout/textBox';
-import {computeMedian} from '../math/statistics';
+import {computeMedian} from '../../../util/statistics';
 import type {PageSurface} from '../pageSource';
 import type {InkBlob} from './blobs';
 import {findCellBlobs} from './cellBlobs';

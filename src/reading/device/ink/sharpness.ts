@@ -1,4 +1,4 @@
-import {computeMedian, computeQuantile} from '../math/statistics';
+import {computeMedian, computeQuantile} from '../../../util/statistics';
 import type {Segment} from './segments';
 
 /** Selects the steepest edges, without depending on a single noisy pixel. */

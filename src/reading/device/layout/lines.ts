@@ -1,4 +1,4 @@
-import {computeMean, computeMedian, sortBy} from '../math/statistics';
+import {computeMean, computeMedian, sortBy} from '../../../util/statistics';
 import {
   getCenterlinePoint,
   getCenterX,

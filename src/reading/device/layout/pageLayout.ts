@@ -1,5 +1,5 @@
 import type {Detection} from '../detection/detectText';
-import {computeMedian, listAdjacentPairs} from '../math/statistics';
+import {computeMedian, listAdjacentPairs} from '../../../util/statistics';
 import {composeTransforms, createRotation} from '../math/transform';
 import type {Transform} from '../math/transform';
 import {groupIntoLines, separateTallBoxes} from './lines';

@@ -1,4 +1,4 @@
-import {computeMean, computeSum, sortBy} from '../math/statistics';
+import {computeMean, computeSum, sortBy} from '../../../util/statistics';
 import type {Transform, Vector} from '../math/transform';
 
 export interface Span {

@@ -1,5 +1,5 @@
 import {computeDotProduct, fitRidgeRegression} from '../math/leastSquares';
-import {computeMedian} from '../math/statistics';
+import {computeMedian} from '../../../util/statistics';
 import {createRotation} from '../math/transform';
 import type {Transform, Vector} from '../math/transform';
 

@@ -1,6 +1,6 @@
 import type {Segment} from '../ink/segments';
 import type {Span} from '../layout/textBox';
-import {computeMean} from '../math/statistics';
+import {computeMean} from '../../../util/statistics';
 import {repairNotation} from '../repair/notation';
 import type {RunModel} from '../runtime';
 import {computeConfidence} from './confidence';

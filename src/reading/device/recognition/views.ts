@@ -3,7 +3,7 @@ import {getAspectRatio} from '../ink/segments';
 import type {Segment} from '../ink/segments';
 import {getWidth} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
-import {clampValue, computeSum} from '../math/statistics';
+import {clampValue, computeSum} from '../../../util/statistics';
 import type {Vector} from '../math/transform';
 
 /** One way to scale text for the recognizer. */

@@ -1,5 +1,5 @@
 import {groupBy} from '../../../util/collections';
-import {computeMean, sortBy} from '../math/statistics';
+import {computeMean, sortBy} from '../../../util/statistics';
 import type {Reading} from '../recognition/recognizer';
 import {applyFormat} from './columnFormat';
 import type {ColumnFormat} from './columnFormat';

@@ -1,7 +1,7 @@
 import type {Segment} from '../ink/segments';
 import {getCenterY} from '../layout/textBox';
 
-import {computeMedian} from '../math/statistics';
+import {computeMedian} from '../../../util/statistics';
 import type {Reading} from '../recognition/recognizer';
 
 /** A segment with its first reading. */

@@ -1,6 +1,6 @@
 import {getWidth, measureOverlap} from '../layout/textBox';
 import type {Span} from '../layout/textBox';
-import {computeSum, sortBy} from '../math/statistics';
+import {computeSum, sortBy} from '../../../util/statistics';
 import {countDigits, getLineY, isNumeric} from './cell';
 import type {Cell, Line} from './cell';
 

@@ -13,7 +13,7 @@ import {
   computeSum,
   listAdjacentPairs,
   sortBy,
-} from '../math/statistics';
+} from '../../../util/statistics';
 import {getLineY, isNumeric, measureDigitHeight} from './cell';
 import type {Cell, Line} from './cell';
 import {isDataLine, isInColumn, isWord} from './findTables';
