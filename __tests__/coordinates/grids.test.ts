@@ -23,6 +23,8 @@ test.each([
   '500,000.000\t8 700,000.000',
   'N=8700000 E=500000',
   '0500000mE 8700000mN',
+  '8700000 mU 500000 mT',
+  '0500000 UTM 8700000',
 ])('reads the metres %j', values => {
   expect(getPositions(deriveText(`UTM 18S\n1 ${values}`))).toEqual([
     PERU_POSITION,
@@ -62,6 +64,8 @@ test.each([
   'Perú, zona 18',
   'Perú MC-75º W',
   'EPSG:32718',
+  'SRID=32718',
+  'WGS84 18S',
   'WGS_1984_UTM_Zone_18S',
 ])('reads the zone from "%s"', text => {
   expect(deriveText(`${text}\n${PERU_TABLE}`)).toMatchObject({
@@ -78,9 +82,33 @@ test.each([
     'two zones',
     `Perú, zonas 18 y 19\n${PERU_TABLE.replace('500000', '400000')}`,
   ],
+  ['a zone in an address', `Plot 4, Zone 18 South\n${PERU_TABLE}`],
   ['an S that may be a band', '11S 561200 4102300'],
 ])('asks for the zone on a paper with %s', (_name, text) => {
   expect(deriveText(text)).toMatchObject({question: 'zone', points: []});
+});
+
+test('reads the zone from a column that is not lined up', () => {
+  const text = 'Perú\nPunto  Este (X)  Norte (Y)  Zona\n1  500000  8700000  18';
+  expect(deriveText(text).zoneId).toBe('18S');
+});
+
+test('reads one corner a column under a heading V', () => {
+  const text =
+    'UTM 18S\nV\t1\t2\t3\nNorte\t8700000\t8700000\t8701000\nEste\t500000\t501000\t501000';
+  expect(getPositions(deriveText(text))[0]).toEqual(PERU_POSITION);
+});
+
+test('takes the E of "Sommet E : x" as a label', () => {
+  expect(pastePages('Sommet E : x = 253542 ; y = 506038').rows).toMatchObject([
+    {label: 'E', values: ['253542', '506038']},
+  ]);
+});
+
+test('a fee in a clause is not half of a corner', () => {
+  const clause =
+    'The holder shall spend not less than 505,000 in the first year.';
+  expect(pastePages(`${PERU_TABLE}\n\n${clause}`).rows).toHaveLength(1);
 });
 
 test('a named country settles that S is a band', () => {

@@ -57,6 +57,17 @@ describe('layouts', () => {
       'one column after another': `${formatRows('{lat} N', SQUARE_DMS)}\n${formatRows('{lng} W', SQUARE_DMS)}`,
       'a flattened table': `Points Longitude Ouest Latitude Nord ${formatRows('{letter} {lng} {lat}', SQUARE_DMS, ' ')}`,
       WKT: `POLYGON((${formatRows('{lng} {lat}', SQUARE_DECIMALS, ', ')}))`,
+      'WKT on several lines': `POLYGON ((\n${formatRows('{lng} {lat}', SQUARE_DECIMALS, ',\n')}\n))`,
+      'WKT with heights': `PolygonZ ((${formatRows('{lng} {lat} 120', SQUARE_DECIMALS, ', ')}))`,
+      GPX: formatRows('<wpt lon="{lng}" lat="{lat}"/>'),
+      'geo URIs': formatRows('geo:{lat},{lng}?z=16'),
+      'D M S as subheadings': `Pt\tLat D\tM\tS\tLon D\tM\tS\n${formatRows('{n}\t{lat}\t-{lng}', SPLIT_DMS)}`,
+      'Est. as the station column': `Est.\tLongitud\tLatitud\n${formatRows('{n}\t{lng}\t{lat}', SQUARE_DMS)}\nSurinam`,
+      'a length that is headed Longitud': `Punto Longitud (m) Latitud Longitud\n${formatRows('{n} 1105.20 {lat} {lng}')}`,
+      'a value a line with no marks': formatRows(
+        'P{n}\nN {lat}\nW {lng}\n',
+        SPLIT_DMS,
+      ).replaceAll('\t', ' '),
       'DMS and decimals': SQUARE_DMS.map(
         ([lat, lng], index) =>
           `${lat}N\t${lng}W\t${SQUARE_DECIMALS[index].join('\t')}`,
@@ -76,6 +87,21 @@ describe('layouts', () => {
     expect(getPositions(derivation)).toEqual(
       corners.map(corner => corner.map(Number)),
     );
+  });
+
+  test('takes the X of a Roman series as a label', () => {
+    const labels = 'I II III IV V VI VII VIII IX X XI'.split(' ');
+    const text = labels
+      .map((label, index) => `${label}\t4 19 ${10 + index}\t13 53 22`)
+      .join('\n');
+    expect(deriveText(text).points[9]).toMatchObject({
+      label: 'X',
+      lat: expect.closeTo(4.32194, 5),
+    });
+  });
+
+  test('ignores a footnote number on a value', () => {
+    expectCleanSquare(deriveText(SQUARE_TABLE.replace('5.2100', '5.2100³')));
   });
 
   test('takes an S before every latitude as its hemisphere', () => {
@@ -108,16 +134,19 @@ describe('text that is not a corner', () => {
     expectCleanSquare(deriveText(`${text}\n${SQUARE_TABLE}`));
   });
 
-  test.each(['Centroid\t5.2050\t-55.1950', '12/03/2024', 'Scale 1:50 000'])(
-    'ignores "%s" below the table',
-    text => {
-      expectCleanSquare(deriveText(`${SQUARE_TABLE}\n${text}`));
-    },
-  );
+  test.each([
+    'Centroid\t5.2050\t-55.1950',
+    '12/03/2024',
+    '12/03/2024  14:22',
+    'Tel. +597 471 234',
+    'Scale 1:50 000',
+  ])('ignores "%s" below the table', text => {
+    expectCleanSquare(deriveText(`${SQUARE_TABLE}\n${text}`));
+  });
 
   test.each([
     `{n}\tN 4{n}°30' E\t{lat}N\t{lng}W`,
-    `{n}\t{lat}N\t{lng}W\t{n}-5\tS 4{n}°30' E\t1105.20`,
+    `{n}\t{lat}N\t{lng}W\t{n}-1\tS 4{n}°30' E\t1105.20`,
   ])('ignores the bearing in %s', template => {
     expectCleanSquare(deriveText(formatRows(template, SQUARE_DMS)));
   });
@@ -173,6 +202,22 @@ describe('prose', () => {
     expectCleanSquare(deriveText(formatRows(template, SQUARE_DMS)));
   });
 
+  test('reads minutes and seconds that are joined by "and"', () => {
+    const text =
+      '5 graden 12 minuten en 36 seconden noorderbreedte en 55 graden 11 minuten en 24 seconden westerlengte';
+    expect(getPositions(deriveText(text))).toEqual([SQUARE[2]]);
+  });
+
+  test('does not take a line that starts with "Second" for a unit', () => {
+    const text = ['First', 'Second', 'Third', 'Fourth'].map(
+      (ordinal, index) =>
+        `${ordinal} beacon: longitude ${SQUARE_DECIMALS[index][1]}, latitude ${SQUARE_DECIMALS[index][0]}`,
+    );
+    expectCleanSquare(
+      deriveText(['Here are the beacons of the permit,', ...text].join('\n')),
+    );
+  });
+
   test('flags a corner that is given by one coordinate', () => {
     const text = `${formatRows('thence along the boundary to {lat}N {lng}W', SQUARE_DMS.slice(0, 3), ', ')}, thence to longitude 55°12'00"W.`;
     expect(getWarningKinds(deriveText(text))).toEqual(['unparsed']);
@@ -194,6 +239,7 @@ describe('damaged rows', () => {
     '4\t5.2100\t',
     '4\t?\t?',
     '4\tillegible\tillegible',
+    '4\tcommon with beacon C of the adjoining licence',
     '4\t5.2100\t-55.2O00',
     '4',
   ])('keeps %j as an unparsed row', row => {

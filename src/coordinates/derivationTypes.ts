@@ -68,6 +68,7 @@ export type WarningDetail =
         | 'blurred'
         | 'grads'
         | 'grid'
+        | 'incomplete'
         | 'noArea'
         | 'notation'
         | 'repeatedLabel'

@@ -35,7 +35,7 @@ function findTableWarnings(
   const warnings = findReaderWarnings(table).concat(
     findRowWarnings(table, corners, interpretation),
     findCountWarnings(table),
-    isSaved ? [] : findNumberingWarnings(table.selection.rows),
+    isSaved ? [] : findNumberingWarnings(table),
     isSaved ? [] : findNotationWarnings(table),
   );
   // One grid warning explains every row that is out of UTM's range.

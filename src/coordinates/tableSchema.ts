@@ -89,6 +89,7 @@ const pageFlagSchema = z.enum([
   'doubtfulHeading',
   'unknownHeading',
   'ambiguousDash',
+  'joinedMinus',
   'savedPoints',
 ]);
 export type PageFlag = z.infer<typeof pageFlagSchema>;
@@ -103,6 +104,8 @@ export const pageFactsSchema = statementsSchema.extend({
   flags: z.array(pageFlagSchema),
   /** The number of corners that the paper states. */
   cornerCount: z.int().optional(),
+  /** One more than the last parcel's rows, if the paper implies further corners. */
+  minCornerCount: z.int().optional(),
   /** The hemispheres that a note gives, as in "all latitudes are south". */
   notedDirections: z.array(directionSchema).optional(),
 });

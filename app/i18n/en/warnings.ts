@@ -34,10 +34,12 @@ export const warnings = {
   gap: 'Corner {{missingRow}} is missing before corner {{row}}. Add it if it is on the paper.',
   count:
     'The paper speaks of {{statedCount}} corners, but the list has {{rowCount}}. Add the missing ones.',
+  incomplete:
+    'The paper describes more of the boundary than these corners. Add the next page, or type the missing corners.',
   repeatedLabel:
     'Two corners are called {{row}}. Check that both belong to this claim.',
   stray:
-    'Point {{row}} is printed apart from the other corners. Delete it if it is not a corner.',
+    'Point {{row}} may not be one of the corners. Check the paper, and delete it if it is not.',
   datum:
     'The paper uses the {{datum}} datum, which cannot be converted here. Corners may be hundreds of metres off. Ask for WGS84 coordinates.',
   ambiguousDatum:
@@ -52,7 +54,7 @@ export const warnings = {
     'It is not clear which column is which. Check the map, and swap the columns if the claim is in the wrong place.',
   hemisphere: {
     lat: 'It is not clear whether the corners are north or south of the equator. Check the map, and add N or S to the first corner.',
-    lng: 'It is not clear whether the corners are east or west. Check the map, and write E or W after the longitude.',
+    lng: 'It is not clear whether the corners are east or west. Check the map, and add E or W to the first corner.',
   },
   rowHemisphere: {
     lat: 'Corner {{row}} has no N or S. Add it from the paper.',

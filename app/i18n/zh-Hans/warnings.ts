@@ -33,8 +33,9 @@ export const warnings: typeof englishWarnings = {
   gap: '拐点 {{row}} 之前缺少拐点 {{missingRow}}。如果文件上有，请补上。',
   count:
     '文件写明有 {{statedCount}} 个拐点，但列表中只有 {{rowCount}} 个。请补上缺少的拐点。',
+  incomplete: '文件描述的边界不止这些拐点。请添加下一页，或输入缺少的拐点。',
   repeatedLabel: '有两个拐点的编号都是 {{row}}。请确认它们都属于这个矿区。',
-  stray: '点 {{row}} 没有和其他拐点列在一起。如果它不是拐点，请删除。',
+  stray: '点 {{row}} 可能不是拐点。请核对文件，如果不是，请删除。',
   datum:
     '文件使用 {{datum}} 坐标系，在这里无法转换，拐点可能偏差数百米。请索取 WGS84 坐标。',
   ambiguousDatum:
@@ -48,7 +49,7 @@ export const warnings: typeof englishWarnings = {
     '无法确定两列的先后顺序。请查看地图；如果矿区位置不对，请交换两列。',
   hemisphere: {
     lat: '无法确定拐点是北纬还是南纬。请查看地图，并给第一个拐点加上 N 或 S。',
-    lng: '无法确定拐点是东经还是西经。请查看地图，并在经度后写上 E 或 W。',
+    lng: '无法确定拐点是东经还是西经。请查看地图，并给第一个拐点加上 E 或 W。',
   },
   rowHemisphere: {
     lat: '拐点 {{row}} 没有标明北纬或南纬。请对照文件加上 N 或 S。',

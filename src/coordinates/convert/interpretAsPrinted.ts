@@ -41,15 +41,39 @@ function inferGridFirstAxis({values}: ParsedRow): GeoAxis | undefined {
   return fitsEastingFirst ? 'lng' : 'lat';
 }
 
+/** A letter on a few later rows may be a remark or a label, so it binds no other row. */
+function listTableWideValues<Value>(
+  valuesByRow: readonly (Value | undefined)[],
+): Value[] {
+  const values = valuesByRow.filter(value => value !== undefined);
+  return valuesByRow[0] !== undefined || values.length > valuesByRow.length / 2
+    ? values
+    : [];
+}
+
+/** Returns the first value's axis according to the rows' hemisphere letters. */
+function findLetteredFirstAxis(
+  rows: readonly ParsedRow[],
+): GeoAxis | undefined {
+  const rowsWithTwoLetters = rows.filter(({values}) =>
+    values.every(value => value?.direction),
+  );
+  return findMode(
+    rowsWithTwoLetters.length > 0
+      ? rowsWithTwoLetters.map(row => row.firstAxis)
+      : listTableWideValues(rows.map(row => row.firstAxis)),
+  );
+}
+
 /** Papers often print the hemisphere on the first row only, or in a note. */
 function findSharedDirection(
   rows: readonly ParsedRow[],
   axis: GeoAxis,
   {notedDirections = []}: PageFacts,
 ): Direction | undefined {
-  const rowDirections = rows
-    .map(row => findRowDirection(row, axis))
-    .filter(Boolean);
+  const rowDirections = listTableWideValues(
+    rows.map(row => findRowDirection(row, axis)),
+  );
   const usesNotes =
     rowDirections.length === 0 &&
     !rows.some(({values}) => values[0]?.sign ?? values[1]?.sign);
@@ -68,14 +92,13 @@ function completeLayout(
   facts: PageFacts,
 ): Layout {
   const isGrid = unit === 'metres';
+  const printedAxis =
+    layout.firstAxis && !layout.isOrderAssumed
+      ? findMode(rows.map(row => row.firstAxis ?? layout.firstAxis))
+      : findLetteredFirstAxis(rows);
   const knownAxis =
-    findMode(
-      rows.map(
-        row =>
-          row.firstAxis ??
-          (layout.isOrderAssumed ? undefined : layout.firstAxis),
-      ),
-    ) ?? (isGrid ? findMode(rows.map(inferGridFirstAxis)) : undefined);
+    printedAxis ??
+    (isGrid ? findMode(rows.map(inferGridFirstAxis)) : undefined);
   return {
     firstAxis: knownAxis ?? layout.firstAxis ?? (isGrid ? 'lng' : 'lat'),
     isOrderAssumed: knownAxis === undefined,

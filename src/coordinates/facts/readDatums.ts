@@ -38,7 +38,7 @@ const UNKNOWN_DATUM_PATTERNS = [
 ];
 const NOT_A_DATUM_PATTERN =
   /^(?:the|from|map|chart|post|peg|point|pillar|corner|beacon|line|level|mean|msl|gps|wgs|utm|zon[ae]|horizontal|vertical|geode.*|coord.*|lat.*|lon.*|north.*|east.*)$/i;
-const EPSG_PATTERN = /epsg\W{0,3}(\d{4,5})/i;
+const EPSG_PATTERN = /(?:epsg|srid)\W{0,3}(\d{4,5})/i;
 
 /** Matches lookalike characters, and any one wrong letter in a long word. */
 function createSpellingSource(spelling: string): string {

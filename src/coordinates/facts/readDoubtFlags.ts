@@ -59,6 +59,10 @@ export function readDoubtFlags(
       entries.length > 0 && hasUnknownHeading(entries[0], lines),
     ],
     ['ambiguousDash', entries.some(entry => entry.hasAmbiguousDash)],
+    [
+      'joinedMinus',
+      entries.length > 0 && entries.every(entry => entry.hasJoinedMinus),
+    ],
   ];
   return conditions.filter(([, isMet]) => isMet).map(([flag]) => flag);
 }

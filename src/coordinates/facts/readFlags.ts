@@ -29,7 +29,7 @@ const FLAG_TERMS: [PageFlag, string[]][] = [
   [
     'grads',
     [
-      '\\b(?:en grades|in grads|gons?|gradians|centesimal\\w*)\\b|\\(grades?\\)|\\d[.,]\\d+ ?gr?\\b(?!/)',
+      '\\b(?:en grades|in grads|gons?|gradians|centesimal\\w*)\\b|\\(grades?\\)|\\d[.,]\\d+(?:g| ?gr)\\b(?!/)',
     ],
   ],
   ['utm', ['utm|u\\.t\\.m|universal transvers']],

@@ -22,7 +22,7 @@ function getFactText({line, pairs}: ScannedLine): string {
       token.type === 'word' &&
       (token.text.length > 1 || isIdeograph(token) || pairs.length === 0),
   );
-  return hasWord ? simplifyText(getLineText(line)) : '';
+  return hasWord || line.isMasked ? simplifyText(getLineText(line)) : '';
 }
 
 /** Headings are left out: in "Longitud Este Norte", Este heads another column. */

@@ -1,21 +1,23 @@
+import {alignCells} from '../scan/alignCells';
+import type {Cell} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 
 const ZONE_HEADING_PATTERN =
   /^(?:utm ?)?(?:zon[ae]|fuso|huso|fuseau)(?: ?utm)?$/i;
 
+function isZoneHeading(cell: Cell | undefined): boolean {
+  return cell !== undefined && ZONE_HEADING_PATTERN.test(cell.text);
+}
+
 /** Returns, for each line, its cell under a "Zone" heading as a phrase, or ''. */
 export function readZoneColumn(lines: readonly ScannedLine[]): string[] {
-  let column: {left: number; right: number} | undefined;
+  let headings: readonly Cell[] = [];
   return lines.map(({line: {cells}, pairs}) => {
     if (pairs.length === 0) {
-      column =
-        cells.find(({text}) => ZONE_HEADING_PATTERN.test(text))?.span ?? column;
+      headings = cells.some(isZoneHeading) ? cells : headings;
       return '';
     }
-    const cell = cells.find(
-      ({span}) =>
-        span && column && span.left < column.right && span.right > column.left,
-    );
-    return cell ? `zone ${cell.text}` : '';
+    const index = alignCells(cells, headings).findIndex(isZoneHeading);
+    return index < 0 ? '' : `zone ${cells[index].text}`;
   });
 }

@@ -6,11 +6,14 @@ import {findEpsgRange} from './readDatums';
 const NORTH_SOUTH =
   'north|noord|norte|nord|utara|south|zuid|selatan|sud|sur|sul';
 const ZONE_PATTERN = new RegExp(
-  "(z[o0]n[ae]s?|fusos?|husos?|fuseau|(?:utm|84)[ _]?z(?=\\d)|utm)(?:\\s*\\(?utm\\)?)?[\\s:=.,'_(-]{0,6}(?:n[°o]\\.? ?)?" +
+  "(z[o0]n[ae]s?|fusos?|husos?|fuseau|(?:utm|84)[ _]?z(?=\\d)|utm|wgs.?84(?=[ ,_-]+\\d\\d ?[ns]\\b(?! ?\\d)))(?:\\s*\\(?utm\\)?)?[\\s:=.,'_(-]{0,6}(?:n[°o]\\.? ?)?" +
     `(\\d\\d?)(?![\\d°'?#%]|[.,]\\d| \\d{3}\\b)(?: ?(?:/|-|&|y|e|et|and|en|dan) ?(\\d\\d)\\b)?(?:,(?= [a-z]{3}))?[ (-]{0,2}(${NORTH_SOUTH}|l[su]\\b|[a-z](?![a-z°])|[ns](?=wgs|datum))?`,
   'gi',
 );
 const GRID_CONTEXT_PATTERN = /utm|wgs|datum|mercator|fus|huso|nad ?\d/i;
+/** In an address, a zone is a district of a town. */
+const ADDRESS_PATTERN =
+  /\b(?:plot|street|avenue|box|barangay|calle|avenida|rua|bairro|rue|jalan)\b/i;
 const CENTRAL_MERIDIAN_PATTERN =
   /(?:\bm\.? ?c\.?|meridiano ?central|central ?meridian|meridien ?central)[\s:=]{0,4}(?:de |n[°o]\.? ?)?(-)? ?(\d{1,3})(?!\d) ?°?(?: ?00')? ?(w|o|e(?=gr|ast|st|\.|$))?/gi;
 const HEMISPHERE_PATTERN = new RegExp(
@@ -50,8 +53,12 @@ function readSuffix(
 }
 
 function readNamedZones(text: string): PrintedZone[] {
+  const hasGridContext = GRID_CONTEXT_PATTERN.test(text);
+  if (!hasGridContext && ADDRESS_PATTERN.test(text)) {
+    return [];
+  }
   // Zones 1 to 9 hold little land, and "Zone 2" more often names a parcel.
-  const minNumber = GRID_CONTEXT_PATTERN.test(text) ? 1 : 10;
+  const minNumber = hasGridContext ? 1 : 10;
   return [...text.matchAll(ZONE_PATTERN)].flatMap(match => {
     const [matchedText, , number, secondNumber, suffix] = match;
     const end = match.index + matchedText.length;

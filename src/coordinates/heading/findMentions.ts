@@ -5,6 +5,7 @@ import type {AxisWord} from '../value/axisWords';
 import {foldText, joinAcronyms} from '../value/normalizeText';
 import {tokenizeCells} from '../value/tokenize';
 import type {Token} from '../value/token';
+import {isHomonym} from './homonyms';
 
 /** An axis word in a heading. */
 export interface Mention extends AxisWord {
@@ -85,41 +86,13 @@ function findMisreadQualifier(
     : [];
 }
 
-/** True for the height `Z`, the `N` of zone `22N`, and a numbering column's `N` or `S/N`. */
-function isOtherLetter(tokens: readonly Token[], index: number): boolean {
-  const {text, gap, cellIndex} = tokens[index];
-  if (!/[nsz]/i.test(text)) {
-    return false;
-  }
-  const followsNumber = gap !== 'cell' && tokens[index - 1].type === 'number';
-  const opensLine =
-    cellIndex === 0 &&
-    tokens.slice(0, index).every(token => token.text.length === 1);
-  const hasLaterLatitude = () =>
-    tokens.some(
-      (token, other) =>
-        token.axisWord?.axis === 'lat' &&
-        token.gap !== 'none' &&
-        (token.cellIndex > 0 || other > index + 2 || tokens[1]?.text === '/'),
-    );
-  return /z/i.test(text) || followsNumber || (opensLine && hasLaterLatitude());
-}
-
 function readAxisWords(
   tokens: readonly Token[],
   index: number,
   hasSurveyLetters: boolean,
 ): AxisWord[] {
   const {type, text, gap, axisWord} = tokens[index];
-  if (type !== 'word') {
-    return [];
-  }
-  const isConjunction =
-    /^[eoy]$/.test(text) &&
-    gap === 'space' &&
-    tokens[index + 1]?.gap === 'space' &&
-    tokens[index - 1].text.length > 1;
-  if (isConjunction || (text.length === 1 && isOtherLetter(tokens, index))) {
+  if (type !== 'word' || isHomonym(tokens, index)) {
     return [];
   }
   const word =

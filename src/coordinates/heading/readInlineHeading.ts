@@ -6,7 +6,7 @@ import {readHeading} from './readHeading';
 import type {Heading} from './readHeading';
 
 const GIS_FORMAT_PATTERN =
-  /(?:POLYGON|LINESTRING|Polygon) ?Z? ?\(+-?\d|^POINT ?\(-?\d|<coordinates>|"coordinates"/;
+  /(?:POLYGON|LINESTRING|Polygon) ?Z? ?\([( ]*(?:-?\d|$)|^POINT ?\(-?\d|<coordinates>|"coordinates"/;
 const MAX_CAPTION_TOKEN_COUNT = 30;
 
 /** WKT, KML and GeoJSON put the longitude first. */

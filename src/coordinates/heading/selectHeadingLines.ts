@@ -1,4 +1,5 @@
 import type {Line} from '../scan/line';
+import {isMostlyDigits} from '../scan/line';
 import {isConjunction, isCornerWord, isFiller} from '../scan/vocabulary';
 import type {Token} from '../value/token';
 import {findMentions} from './findMentions';
@@ -96,6 +97,7 @@ function getHeadingLine(line: Line): HeadingLine {
 /** Picks, from the lines above a table, those that head its columns. */
 export function selectHeadingLines(linesAbove: readonly Line[]): HeadingLine[] {
   const lines = linesAbove
+    .filter(line => !isMostlyDigits(line))
     .map(getHeadingLine)
     .filter(({mentions}) => mentions.length > 0);
   const mainIndex = lines.map(namesBothColumns).lastIndexOf(true);

@@ -53,6 +53,8 @@ export function selectParcel(
     facts: {
       ...facts,
       cornerCount: undefined,
+      minCornerCount:
+        parcel === facts.parcels.at(-1) ? facts.minCornerCount : undefined,
       zones: getStatement(facts, parcel, 'zones'),
       datumNames: getStatement(facts, parcel, 'datumNames'),
       // Fewer areas than parcels: the figure is a total, or another parcel's.

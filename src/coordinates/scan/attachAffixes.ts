@@ -23,6 +23,8 @@ interface LineStyle {
 }
 
 const MAX_AFFIX_SCORE = 10;
+/** In tokens, from a corner's label to the end of its position. */
+const MAX_LABEL_OFFSET = 30;
 
 function keepOnAxis(
   affix: Affix | undefined,
@@ -77,9 +79,27 @@ function isCornerName(
   if (word.length > 1) {
     return isCompass && outerIndex === 0;
   }
-  return [-1, 1].some(offset =>
-    getPageLetters().has(String.fromCharCode(word.charCodeAt(0) + offset)),
+  const isRomanTen =
+    word === 'X' && outerIndex === 0 && getPageLetters().has('V');
+  return (
+    isRomanTen ||
+    [-1, 1].some(offset =>
+      getPageLetters().has(String.fromCharCode(word.charCodeAt(0) + offset)),
+    )
   );
+}
+
+/** True for the E of the side `E-F`, and for an E that follows the position of corner D. */
+function namesAdjacentCorner(tokens: readonly Token[], index: number): boolean {
+  const {text} = tokens[index];
+  const next = tokens.at(index + 1);
+  const startsLongerName =
+    next?.gap === 'none' && (next.type === 'number' || next.text === '-');
+  const previousLetter = String.fromCharCode(text.charCodeAt(0) - 1);
+  const followsLabel = tokens
+    .slice(Math.max(0, index - MAX_LABEL_OFFSET), index)
+    .some(token => token.text === previousLetter && token.gap !== 'none');
+  return text.length === 1 && (startsLongerName || followsLabel);
 }
 
 /** Drops an outer word that the other value does not confirm: a label, or a remark. */
@@ -109,9 +129,13 @@ function dropUnconfirmedAffixes(
     next !== undefined &&
     next.type !== 'symbol' &&
     !(suffix.distance === 1 && next.gap === 'cell');
+  const isOtherCorner =
+    suffix &&
+    suffix.distance > 0 &&
+    namesAdjacentCorner(tokens, suffix.outerIndex);
   return [
     isLabel || isCaption ? {...first, prefix: undefined} : first,
-    isRemark ? {...second, suffix: undefined} : second,
+    isRemark || isOtherCorner ? {...second, suffix: undefined} : second,
   ];
 }
 

@@ -23,10 +23,14 @@ const MAX_GAP_TOKEN_COUNT = 12;
 const AXIS_WORD_SCORES = [0, -0.25, 5];
 const BEARING_PENALTY = 3;
 
+/** A Garmin shows a position as `36M 0407945 UTM 9670614`. */
 function isSeparator(token: Token): boolean {
   return token.type === 'symbol'
     ? token.text !== '?'
-    : token.axisWord !== undefined || isFiller(token) || isConjunction(token);
+    : token.axisWord !== undefined ||
+        isFiller(token) ||
+        isConjunction(token) ||
+        token.key === 'utm';
 }
 
 function skipSeparators(tokens: readonly Token[], start: number): number {

@@ -6,6 +6,7 @@ import type {
 } from '../../reading/transcript';
 import {tokenizeCells} from '../value/tokenize';
 import type {Token} from '../value/token';
+import {isCornerWord} from './vocabulary';
 
 export interface Cell extends TranscriptCell {
   /** The region of the printed line that the cell is on. */
@@ -18,6 +19,8 @@ export interface Line {
   cells: Cell[];
   tokens: Token[];
   isProse: boolean;
+  /** True if `tokens` omits some of `cells`. */
+  isMasked?: boolean;
 }
 
 /** The tokens from `start` up to, but excluding, `end`. */
@@ -62,6 +65,17 @@ export function createLine(cells: Cell[]): Line {
   return {cells, tokens, isProse: detectProse(cells, tokens)};
 }
 
+/** Removes the tokens of `maskedCells`. Their text stays in the line's `cells`. */
+export function maskCells(line: Line, maskedCells: ReadonlySet<Cell>): Line {
+  const {cells} = line;
+  const tokens = line.tokens.filter(
+    token => !maskedCells.has(cells[token.cellIndex]),
+  );
+  return tokens.length < line.tokens.length
+    ? {cells, tokens, isProse: false, isMasked: true}
+    : line;
+}
+
 export function readLine({cells, region}: TranscriptLine): Line {
   return createLine(
     cells.map(({text, isDoubtful, span}, index) => ({
@@ -102,6 +116,17 @@ export function countDigits(tokens: readonly Token[]): number {
   return tokens.reduce(
     (count, {type, text}) => count + (type === 'number' ? text.length : 0),
     0,
+  );
+}
+
+/** True if `tokens` have a word that is no axis word, corner word or label. */
+export function hasText(tokens: readonly Token[]): boolean {
+  return tokens.some(
+    token =>
+      token.type === 'word' &&
+      !token.axisWord &&
+      !isCornerWord(token) &&
+      (isIdeograph(token) || (token.text.length >= 2 && token.gap !== 'none')),
   );
 }
 

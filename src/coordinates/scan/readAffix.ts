@@ -1,7 +1,7 @@
 import type {Direction, GeoAxis} from '../tableSchema';
 import type {AxisWord} from '../value/axisWords';
 import type {Token} from '../value/token';
-import {isFiller} from './vocabulary';
+import {isCornerWord, isFiller} from './vocabulary';
 
 /** The axis words on one side of a number, such as `Long. W` or `X =`. */
 export interface Affix {
@@ -17,6 +17,7 @@ export interface Affix {
 
 const GAP_DISTANCES = {none: 0, space: 1, cell: 2};
 const MAX_TOKEN_COUNT = 8;
+const HEIGHT_CONTEXT_PATTERN = /^[xy]$|polygon|string/i;
 const LOWERCASE_PARTNERS: Record<string, RegExp> = {
   e: /^[ns]$/,
   o: /^[nsz]$/,
@@ -24,12 +25,24 @@ const LOWERCASE_PARTNERS: Record<string, RegExp> = {
   y: /^x$/,
 };
 
-/** Rejects letters that are ordinary words here: `e` and `y` (and), `o` (the), `Z` (height). */
+/**
+ * Rejects letters that are something else here: `e` and `y` (and), `o` (the),
+ * `Z` (height), and the label in `Point E: x = 253542`.
+ */
 function getAxisWord(
   tokens: readonly Token[],
   index: number,
 ): AxisWord | undefined {
   const {text, gap, axisWord} = tokens[index];
+  const isLabel =
+    axisWord &&
+    text.length === 1 &&
+    tokens.at(index + 1)?.text === ':' &&
+    isCornerWord(tokens[index - 1]) &&
+    tokens.at(index + 2)?.type === 'word';
+  if (isLabel) {
+    return undefined;
+  }
   if (!axisWord || !'eoxyzZ'.includes(text)) {
     return axisWord;
   }
@@ -38,7 +51,7 @@ function getAxisWord(
       .slice(Math.max(0, index - MAX_TOKEN_COUNT), index + MAX_TOKEN_COUNT)
       .some(token => pattern.test(token.text));
   if (text === 'z' || text === 'Z') {
-    return hasNearby(/^[xyXY]$/) ? undefined : axisWord;
+    return hasNearby(HEIGHT_CONTEXT_PATTERN) ? undefined : axisWord;
   }
   const isAxis =
     gap === 'none' ||

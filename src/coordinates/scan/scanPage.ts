@@ -11,6 +11,7 @@ import {findValueCandidates} from './findValueCandidates';
 import {joinWrappedLines} from './joinWrappedLines';
 import {isBlankLine, isMostlyDigits, readLine} from './line';
 import type {Line} from './line';
+import {maskDetailColumns} from './maskDetailColumns';
 import {scoreConsensus} from './scoreConsensus';
 import {selectPairs} from './selectPairs';
 import {transposeTables} from './transposeTables';
@@ -29,6 +30,8 @@ interface ScanState {
   tableHeading: Heading | undefined;
   /** The last lines since the previous row. */
   linesAbove: Line[];
+  /** The position in the previous row. */
+  lastPair?: PairCandidate;
 }
 
 const MAX_HEADING_LINE_COUNT = 12;
@@ -107,7 +110,8 @@ function scanLine(
     (newHeading !== undefined || state.linesAbove.length === 0);
   const pairs = selectPairs(candidates, {
     isUnderHeading,
-    areAnglesBearings: heading?.areAnglesBearings ?? false,
+    pairAbove: newHeading ? undefined : state.lastPair,
+    areAnglesBearings: Boolean(heading?.areAnglesBearings) && !line.isMasked,
     isOnlyLine: candidatesByLine.size === 1,
   });
   const caption =
@@ -120,9 +124,10 @@ export function scanPage(
   transcript: Transcript,
   earlierLayouts: PageFacts['lastHeading'],
 ): {lines: ScannedLine[]; lastHeading: PageFacts['lastHeading']} {
-  const lines = joinWrappedLines(
-    transposeTables(transcript.lines.map(readLine)),
-  ).filter(line => !isColumnNumbering(line));
+  const printedLines = transposeTables(transcript.lines.map(readLine));
+  const lines = joinWrappedLines(maskDetailColumns(printedLines)).filter(
+    line => !isColumnNumbering(line),
+  );
   const candidatesByLine = findCandidatesByLine(lines);
   const scannedLines: ScannedLine[] = [];
   let state: ScanState = {
@@ -152,7 +157,7 @@ export function scanPage(
       pairs.length > 0 ||
       (isUnderHeading && (isMostlyDigits(line) || readGisHeading(line)))
     ) {
-      state = {tableHeading: heading, linesAbove: []};
+      state = {tableHeading: heading, linesAbove: [], lastPair: pairs[0]};
     } else if (line.tokens.length <= MAX_HEADING_TOKEN_COUNT) {
       state.linesAbove = [
         ...state.linesAbove.slice(1 - MAX_HEADING_LINE_COUNT),

@@ -2,12 +2,15 @@ import {findMinBy} from '../../util/collections';
 import {MIN_EASTING_M} from '../value/numeral';
 import {readZone} from '../value/parseValue';
 import type {PairCandidate} from './findPairCandidates';
+import {hasText} from './line';
 import {getNotationKey} from './scoreConsensus';
 import {scoreAngle} from './scorePair';
 
 interface LineContext {
   /** The line directly follows a heading of coordinates, or one of its rows. */
   isUnderHeading: boolean;
+  /** The position in the previous row of the same table. */
+  pairAbove: PairCandidate | undefined;
   /** The heading names bearings, and no latitude or longitude. */
   areAnglesBearings: boolean;
   /** No other line on the page holds two adjacent numbers. */
@@ -47,6 +50,20 @@ function isWholeNumberPair({values, unit}: PairCandidate): boolean {
   );
 }
 
+/** False for the numbers of a date or a phone number directly below the table. */
+function continuesTable(
+  pair: PairCandidate,
+  {isUnderHeading, pairAbove}: LineContext,
+): boolean {
+  if (!isUnderHeading || !pairAbove) {
+    return isUnderHeading;
+  }
+  return (
+    getNotationKey(pair) === getNotationKey(pairAbove) &&
+    (hasText(pairAbove.line.tokens) || !hasText(pair.line.tokens))
+  );
+}
+
 function isPlausible(pair: PairCandidate, context: LineContext): boolean {
   const {line, values, unit, start, end} = pair;
   if (unit === 'degrees' && context.areAnglesBearings) {
@@ -77,14 +94,14 @@ function isPlausible(pair: PairCandidate, context: LineContext): boolean {
   if (isWholeNumberPair(pair)) {
     return (
       (context.isOnlyLine && start === 0 && endsLine) ||
-      (context.isUnderHeading &&
+      (continuesTable(pair, context) &&
         (hasNeighbor || line.cells.length > 1) &&
         start <= 2)
     );
   }
   return (
     hasNeighbor ||
-    context.isUnderHeading ||
+    continuesTable(pair, context) ||
     (context.isOnlyLine && (endsLine || isGridPair(pair)))
   );
 }

@@ -1,9 +1,18 @@
 import type {GeoAxis} from '../tableSchema';
 import {createLine} from './line';
-import type {Line} from './line';
+import type {Cell, Line} from './line';
 
 const MIN_CORNER_COUNT = 3;
 const VALUE_PATTERN = /\d.*\d/;
+
+/** Whole numbers under 1000 are the degrees, minutes and seconds of one value. */
+function hasValues(cells: readonly Cell[]): boolean {
+  return cells
+    .slice(1)
+    .every(
+      ({text}) => VALUE_PATTERN.test(text) && !/^-?\d{1,3}\D?$/.test(text),
+    );
+}
 
 /** Returns the axis of a line such as `Latitude | 5.20 | 5.21 | 5.22`. */
 function getLineAxis({cells, tokens}: Line): GeoAxis | undefined {
@@ -12,13 +21,7 @@ function getLineAxis({cells, tokens}: Line): GeoAxis | undefined {
   }
   const axis = tokens.find(token => token.cellIndex === 0 && token.axisWord)
     ?.axisWord?.axis;
-  // Whole numbers under 1000 are the degrees, minutes and seconds of one value.
-  const hasValues = cells
-    .slice(1)
-    .every(
-      ({text}) => VALUE_PATTERN.test(text) && !/^-?\d{1,3}\D?$/.test(text),
-    );
-  return hasValues &&
+  return hasValues(cells) &&
     tokens.every(token => (token.axisWord?.axis ?? axis) === axis)
     ? axis
     : undefined;
@@ -29,9 +32,9 @@ function isTransposedPair(lines: readonly Line[], index: number): boolean {
   const [first, second] = [lines[index], lines[index + 1]];
   const firstAxis = second && getLineAxis(first);
   const secondAxis = firstAxis && getLineAxis(second);
-  const followsLetteredRow = /^[A-Z]$/.test(
-    lines[index - 1]?.cells[0]?.text ?? '',
-  );
+  const cellsAbove = lines[index - 1]?.cells ?? [];
+  const followsLetteredRow =
+    /^[A-Z]$/.test(cellsAbove[0]?.text ?? '') && hasValues(cellsAbove);
   return (
     Boolean(secondAxis) &&
     firstAxis !== secondAxis &&

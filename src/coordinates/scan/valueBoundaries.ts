@@ -95,6 +95,7 @@ export function canEndValue(
     (isStrayLetter ||
       (notation !== 'marked' && splitsDigits(tokens, end)) ||
       NOISE_PATTERN.test(next.text));
-  const startsUrlParameter = next.text === '&' && tokens[end + 2]?.text === '=';
+  const startsUrlParameter =
+    '?&'.includes(next.text) && tokens[end + 2]?.text === '=';
   return startsUrlParameter || (!isMisread && !isQuantityUnit(next));
 }

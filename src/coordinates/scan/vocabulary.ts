@@ -11,7 +11,7 @@ function createMatcher(
 
 /** May stand between a value and its axis word. */
 export const isFiller = createMatcher(
-  '. : = ( ) [ ] m mts metres meters metros de of du di 为 米',
+  '. : = ( ) [ ] m mt mts metres meters metros de of du di 为 米',
 );
 
 /** May stand between the two values of a position. */
@@ -34,13 +34,33 @@ export const isBearingWord = createMatcher(
 
 export const isQuantityWord = createMatcher(
   'distance distancia afstand jarak elevation altitude altitud cota hoogte',
-  'tel telephone phone fax scale schaal escala echelle skala',
+  'tel telephone phone fax scale schaal escala echelle skala nip processo expediente',
+);
+
+/** Heads a column of sides, neighbours, heights or dates. */
+export const isSurveyHeading = createMatcher(
+  'side line leg course next length dist adjoining adjoiner neighbour neighbor elev alt height z date time',
+  'zijde naar belending belendingen cote vers longueur riverain',
+  'lado pv colindante colindancia altura fecha para vante confrontante confrontacao confrontacoes data',
+  'sisi ke tinggi elevasi tanggal 边 距 高 邻 日',
+);
+
+export const isRemarkHeading = createMatcher(
+  'remark remarks description note notes comment comments monument',
+  'opmerking opmerkingen omschrijving toelichting observation observations',
+  'observacion observaciones descripcion observacao observacoes descricao obs keterangan ket 备',
 );
 
 /** Precedes the name of a corner. */
 export const isCornerWord = createMatcher(
   'point corner beacon pillar post peg station vertex waypoint pt',
   'punt hoekpunt sommet borne punto vertice hito mojon esquina ponto marco titik patok 点',
+);
+
+/** Opens or continues the description of a boundary. */
+export const isBoundaryWord = createMatcher(
+  'boundary beginning commencing starting thence grens beginnende aanvangende vandaar',
+  'limite partant partiendo partindo inicia segue batas',
 );
 
 /** Precedes the name of a parcel. */

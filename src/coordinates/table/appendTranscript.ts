@@ -1,4 +1,5 @@
 import type {Transcript} from '../../reading/transcript';
+import {findMinCornerCount} from '../facts/missingCorners';
 import {readPageFacts} from '../facts/readPageFacts';
 import {mergeStatements} from '../facts/statements';
 import {assertCornerCount, assertPageSize} from '../limits';
@@ -133,9 +134,13 @@ export function appendTranscript(
     Boolean(transcript.isBlurred),
   );
   const parcels = updateParcels(table.facts.parcels, groups, lineStatements);
+  const minCornerCount =
+    entries.length > 0
+      ? findMinCornerCount(groups[groups.length - 1], lines)
+      : table.facts.minCornerCount;
   return {
     rows,
-    facts: {...facts, layouts, parcels, lastHeading},
+    facts: {...facts, layouts, parcels, lastHeading, minCornerCount},
     issuedIdCount: rowNumber - 1,
   };
 }

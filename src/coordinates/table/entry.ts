@@ -29,6 +29,8 @@ export interface Entry {
   layout: Layout;
   isDoubtful: boolean;
   hasAmbiguousDash: boolean;
+  /** True for `A-0.6`, where the minus may be a dash after the label. */
+  hasJoinedMinus?: boolean;
   isStray?: boolean;
   /** Which of several side-by-side tables the entry is in. */
   columnIndex?: number;
@@ -87,6 +89,15 @@ function mayUseZeroAsDegreeMark({
   );
 }
 
+function isMinusJoinedToLabel({source: {line}, value}: PlacedValue): boolean {
+  const minusIndex = value.numeral.start - 1;
+  return (
+    value.isNegative &&
+    line.tokens[minusIndex].gap === 'none' &&
+    line.tokens[minusIndex - 1].type !== 'symbol'
+  );
+}
+
 export function createEntry(
   first: PlacedValue,
   second: PlacedValue,
@@ -118,6 +129,7 @@ export function createEntry(
       ),
     hasAmbiguousDash:
       first.value.hasAmbiguousDash || second.value.hasAmbiguousDash,
+    hasJoinedMinus: isMinusJoinedToLabel(first),
   };
 }
 

@@ -6,7 +6,8 @@ import type {Entry} from './entry';
 import {parseLabels} from './labelSequence';
 
 /** Where an entry stands relative to the page's numbered or lettered corners. */
-export type SeriesPosition = 'member' | 'beforeFirst' | 'outside' | 'noSeries';
+export type SeriesPosition =
+  'member' | 'otherSeries' | 'beforeFirst' | 'outside' | 'noSeries';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 const TITLE_LINE_COUNT = 2;
@@ -55,13 +56,14 @@ export function listSeriesPositions(
   }
   const startIndex = series.indexOf(mainSeries);
   return entries.map((entry, index) => {
-    const isMember =
-      series[index] &&
-      [mainSeries, series[index - 1], series[index + 1]].includes(
-        series[index],
-      );
-    if (isMember || isClosedOn(entry, entries)) {
+    if (series[index] === mainSeries || isClosedOn(entry, entries)) {
       return 'member';
+    }
+    if (
+      series[index] &&
+      [series[index - 1], series[index + 1]].includes(series[index])
+    ) {
+      return 'otherSeries';
     }
     return index < startIndex && labels[startIndex]?.ordinal === 1
       ? 'beforeFirst'

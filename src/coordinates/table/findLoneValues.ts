@@ -9,6 +9,7 @@ import type {TokenRange} from '../scan/line';
 import type {Affix} from '../scan/readAffix';
 import type {ScannedLine} from '../scan/scanPage';
 import {scoreAngle} from '../scan/scorePair';
+import {isBoundaryWord, isCornerWord} from '../scan/vocabulary';
 import type {Numeral} from '../value/numeral';
 import {MIN_EASTING_M} from '../value/numeral';
 import type {PlacedValue} from './entry';
@@ -40,6 +41,7 @@ function isCoordinate(
   {numeral, prefix, suffix, dash}: ValueCandidate,
   {line, pairs}: ScannedLine,
   samples: readonly Numeral[],
+  mayNameCorner: boolean,
 ): boolean {
   const isNear = isNearSample(numeral, samples);
   const isOtherColumn =
@@ -57,7 +59,9 @@ function isCoordinate(
     Number(line.tokens[line.tokens.length - 1].text === ',');
   const fillsLine =
     numeral.start <= Number(dash !== undefined) && numeral.end === contentEnd;
-  const hasEvidence = isNear || fillsLine || Boolean(prefix ?? suffix);
+  // A fee or a file number in a clause can be near the easting by chance.
+  const hasEvidence =
+    (isNear && mayNameCorner) || fillsLine || Boolean(prefix ?? suffix);
   if (numeral.notation === 'metres') {
     return numeral.magnitude >= MIN_EASTING_M && hasEvidence;
   }
@@ -100,6 +104,13 @@ export function findLoneValues(
     (a, b) =>
       a.numeral.start - b.numeral.start || b.numeral.end - a.numeral.end,
   );
+  const mayNameCorner =
+    !line.isProse ||
+    source.pairs.length > 0 ||
+    line.tokens.some(
+      token =>
+        token.text === '°' || isCornerWord(token) || isBoundaryWord(token),
+    );
   const loneValues: LoneValue[] = [];
   let gapIndex = 0;
   let previousEnd = 0;
@@ -126,7 +137,7 @@ export function findLoneValues(
     }
     if (candidate.suffix && resemblesBearing(candidate)) {
       previousEnd = candidate.suffix.outerIndex + 1;
-    } else if (isCoordinate(candidate, source, samples)) {
+    } else if (isCoordinate(candidate, source, samples, mayNameCorner)) {
       const namedAxis =
         candidate.prefix?.isCompass === false
           ? candidate.prefix.axis

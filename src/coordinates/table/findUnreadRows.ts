@@ -1,9 +1,8 @@
 import {UNREADABLE_CELL_TEXT} from '../../reading/transcript';
 import type {PairCandidate} from '../scan/findPairCandidates';
-import {countDigits, isIdeograph, isMostlyDigits} from '../scan/line';
+import {countDigits, hasText, isMostlyDigits} from '../scan/line';
 import type {TokenRange} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
-import {isCornerWord} from '../scan/vocabulary';
 import type {Token} from '../value/token';
 import type {Entry} from './entry';
 import {isNextLabel} from './labelSequence';
@@ -29,16 +28,6 @@ function hasRowContent(
   );
 }
 
-function hasText(tokens: readonly Token[]): boolean {
-  return tokens.some(
-    token =>
-      token.type === 'word' &&
-      !token.axisWord &&
-      !isCornerWord(token) &&
-      (isIdeograph(token) || (token.text.length >= 2 && token.gap !== 'none')),
-  );
-}
-
 /** Compares a line with no position to the adjacent row, `step` lines before it. */
 function resemblesRow(
   source: ScannedLine,
@@ -55,8 +44,12 @@ function resemblesRow(
   if (isNextLabel(upperLabel, lowerLabel)) {
     const continuesTable =
       (cells.length > 1 || !hasText(tokens)) && !lower.followsBlankLine;
+    // A numbered clause starts with "5." where a row starts with "5".
+    const hasLabelCell =
+      cells[0].text === (step === 1 ? lowerLabel : upperLabel);
     return isProse
-      ? hasContent && tokens.some(token => token.text === '°')
+      ? (continuesTable && hasLabelCell) ||
+          (hasContent && tokens.some(token => token.text === '°'))
       : hasContent || continuesTable;
   }
   const hasSameCells =
@@ -155,7 +148,8 @@ export function readUnreadLine(source: ScannedLine): Entry | undefined {
     pairs.length === 0 &&
     line.cells.length > 1 &&
     isMostlyDigits(line) &&
-    !hasText(line.tokens)
+    !hasText(line.tokens) &&
+    !(line.cells.length === 2 && DATE_PATTERN.test(line.cells[0].text))
     ? splitUnreadRow(source, {start: 0, end: line.tokens.length}, undefined)
     : undefined;
 }

@@ -5,8 +5,9 @@ import {joinTokens} from '../value/tokenize';
 import type {Token} from '../value/token';
 
 const NAME_PATTERN =
-  /^(?:[A-Z]{1,4}|[A-Z](?:\.[A-Z])+|[A-Za-z\d_./-]{0,16}\d[A-Za-z]?)'?$/;
+  /^(?:[A-Z]{1,4}|[IVX]{5,7}|[A-Z](?:\.[A-Z])+|[A-Za-z\d_./-]{0,16}\d[A-Za-z]?)'?$/;
 const DECIMAL_PATTERN = /^\d+\.\d\d/;
+const TIME_PATTERN = /^\d\d?:\d\d$/;
 const MAX_NAME_TOKEN_COUNT = 9;
 const MAX_LEAD_TOKEN_COUNT = 80;
 const MAX_FREE_LABEL_LENGTH = 40;
@@ -34,7 +35,10 @@ export function readName(
     nameEnd++;
   }
   const text = joinTokens(tokens, start, nameEnd).replace(/[^\w'°]+$/, '');
-  return NAME_PATTERN.test(text) && !DECIMAL_PATTERN.test(text)
+  const isTime = TIME_PATTERN.test(
+    joinTokens(tokens, start, Math.min(end, start + 3)),
+  );
+  return NAME_PATTERN.test(text) && !DECIMAL_PATTERN.test(text) && !isTime
     ? {text, end: nameEnd}
     : undefined;
 }

@@ -1,47 +1,43 @@
 import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
-import {getLineText} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
-import {foldText} from '../value/normalizeText';
-import {getLeadText} from './entry';
 import type {Entry} from './entry';
 import {findEntriesOutsideTable, listSeriesPositions} from './entryContext';
 import type {SeriesPosition} from './entryContext';
+import {findLandmarks} from './findLandmarks';
+import {
+  hasReferenceRemark,
+  isCalledReference,
+  isCancelledRow,
+} from './pointDescriptions';
 
 interface EntryContext {
   seriesPosition: SeriesPosition;
   isFirstOrLast: boolean;
   isOutsideTable: boolean;
   isReference: boolean;
+  isLandmark: boolean;
 }
 
-/** What papers call a point that locates the claim and is not one of its corners. */
-const REFERENCE_POINT_TERMS = [
-  'tie[ -]?(?:point|line)|tied to|reference(?! ?(?::|no\\b|number))|control point|bench ?mark|trig|centroid|cent(?:re|er)(?! ?line| of the (?:river|road|creek))|bllm',
-  'referentie ?punt|aansluitpunt|vast punt|middelpunt',
-  'repere|rattachement|point central',
-  'referencia(?! ?:)|amarre|arcifinio|punto (?:medio|de control|de interes)|centro',
-  'amarracao',
-  'titik (?:ikat|tengah|referensi|acuan)',
-];
-const REFERENCE_POINT_PATTERN = new RegExp(
-  `\\b(?:${REFERENCE_POINT_TERMS.join('|')})|中心|控制点|参考点`,
-);
+/** The Portuguese ponto de amarração. */
 const REFERENCE_LABEL_PATTERN = /^P\.?A$/;
-const MAX_CONTEXT_LENGTH = 160;
 const MAX_NAME_TOKEN_COUNT = 5;
 
-function isCalledReference(entry: Entry, title: string): boolean {
-  const {line, pairs} = entry.source;
-  const sentence = getLeadText(entry)
-    .slice(-MAX_CONTEXT_LENGTH)
-    .split(/[a-z]{4}\. |;/)
-    .pop();
-  const context =
-    line.isProse || pairs.length !== 1 ? sentence : getLineText(line);
-  return (
-    REFERENCE_LABEL_PATTERN.test(entry.label) ||
-    REFERENCE_POINT_PATTERN.test(foldText(`${title} ${context}`))
-  );
+function isInSeries(position: SeriesPosition): boolean {
+  return position === 'member' || position === 'otherSeries';
+}
+
+function isReferencePoint(
+  entry: Entry,
+  seriesPosition: SeriesPosition,
+  title: string,
+): boolean {
+  if (isInSeries(seriesPosition) && title === '') {
+    return false;
+  }
+  // With no series, the corners may be PA, PB and PC.
+  const hasReferenceLabel =
+    seriesPosition !== 'noSeries' && REFERENCE_LABEL_PATTERN.test(entry.label);
+  return hasReferenceLabel || isCalledReference(entry, title);
 }
 
 function isCertainlyNoCorner(
@@ -58,21 +54,36 @@ function isCertainlyNoCorner(
   const evidenceCount = [isShortName, isFirstOrLast, isOutsideTable].filter(
     Boolean,
   ).length;
-  return isReference && seriesPosition !== 'member' && evidenceCount >= 2;
+  return isReference && !isInSeries(seriesPosition) && evidenceCount >= 2;
 }
 
 function isPossiblyNoCorner(
-  {source: {line}, label}: Entry,
-  {seriesPosition, isOutsideTable, isReference}: EntryContext,
+  {source: {line}, label, lead}: Entry,
+  {seriesPosition, isOutsideTable, isReference, isLandmark}: EntryContext,
 ): boolean {
   if (isReference || seriesPosition === 'beforeFirst') {
     return true;
   }
-  const hasOtherName =
+  const hasOtherName = /^[A-Za-z]\.?[A-Za-z]/.test(label);
+  const isSecondOnRow = lead.start > 0;
+  const isOddRow =
     seriesPosition === 'outside' &&
     !line.isProse &&
-    /^[A-Za-z]\.?[A-Za-z]/.test(label);
-  return hasOtherName || (isOutsideTable && seriesPosition !== 'member');
+    (hasOtherName || isSecondOnRow);
+  return (
+    isOddRow || ((isOutsideTable || isLandmark) && seriesPosition !== 'member')
+  );
+}
+
+/** Finds a tie point that is numbered like a corner, as the first or last row. */
+function findNumberedReferences(entries: readonly Entry[]): Entry[] {
+  const endsAndNeighbors = [entries.slice(0, 2), entries.slice(-2).reverse()];
+  return endsAndNeighbors
+    .filter(
+      ([end, neighbor]) =>
+        hasReferenceRemark(end) && !hasReferenceRemark(neighbor),
+    )
+    .map(([end]) => end);
 }
 
 /** Drops tie points and centre points, and flags other positions outside the list. */
@@ -85,16 +96,20 @@ export function removeNonCorners(
   }
   const seriesPositions = listSeriesPositions(entries);
   const titlesByEntry = findEntriesOutsideTable(entries, lines);
+  const landmarks = new Set(findLandmarks(entries));
+  const numberedReferences = findNumberedReferences(entries);
   return entries.flatMap((entry, index) => {
     const seriesPosition = seriesPositions[index];
-    const title = titlesByEntry.get(entry) ?? '';
     const context = {
       seriesPosition,
       isFirstOrLast: index === 0 || index === entries.length - 1,
       isOutsideTable: titlesByEntry.has(entry),
-      isReference:
-        (seriesPosition !== 'member' || title !== '') &&
-        isCalledReference(entry, title),
+      isReference: isReferencePoint(
+        entry,
+        seriesPosition,
+        titlesByEntry.get(entry) ?? '',
+      ),
+      isLandmark: landmarks.has(entry),
     };
     if (
       entries.length > MIN_POLYGON_POINT_COUNT &&
@@ -102,8 +117,10 @@ export function removeNonCorners(
     ) {
       return [];
     }
-    return isPossiblyNoCorner(entry, context)
-      ? {...entry, isDoubtful: true, isStray: true}
-      : entry;
+    const isStray =
+      isPossiblyNoCorner(entry, context) ||
+      numberedReferences.includes(entry) ||
+      isCancelledRow(entry);
+    return isStray ? {...entry, isDoubtful: true, isStray} : entry;
   });
 }

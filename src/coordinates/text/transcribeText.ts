@@ -8,11 +8,15 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\f\v\u0085\u2028\u2029]/;
 const ALIGNED_CELL_PATTERN = /(\s{2,})/;
 const QUOTED_CSV_PATTERN = /^"[^"]*",|,"[^"]*"$/;
 
-/** Removes Markdown bold and dot leaders, and restores a spelt-out degree mark. */
+/**
+ * Removes Markdown bold, dot leaders and the quotes around a number in XML or
+ * JSON, and restores a spelt-out degree mark.
+ */
 function removeMarkup(text: string): string {
   return text
     .replace(/\*\*/g, '')
     .replace(/\.{4,}/g, '  ')
+    .replace(/(=|": ?)["'](-?\d+\.\d+)["']/g, '$1$2')
     .replace(/\(degrees?\)|&deg;/g, '°');
 }
 

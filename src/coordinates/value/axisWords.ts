@@ -53,7 +53,7 @@ const WORD_GROUPS: [AxisWord, string][] = [
   ],
   [
     {axis: 'lat', kind: 'grid'},
-    'northing northings mn utmn ordonnee ordonnees ordenada 纵坐标 北坐标',
+    'northing northings mn mu utmn ordonnee ordonnees ordenada 纵坐标 北坐标',
   ],
   [
     {axis: 'lng', kind: 'grid'},

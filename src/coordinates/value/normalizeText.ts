@@ -1,8 +1,8 @@
 const SPECIAL_CHARACTER_PATTERN = /[^\t -_a-~°]/;
 
 /**
- * Applied before NFKC, which would turn `º` into `o`, split `″` in two and
- * join `①` to the number that follows it.
+ * Applied before NFKC, which would turn `º` into `o`, split `″` in two, and
+ * join `①` or a footnote's `¹` to the number beside it.
  */
 const UNICODE_REPLACEMENTS: [RegExp, string][] = [
   [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, ''],
@@ -11,6 +11,7 @@ const UNICODE_REPLACEMENTS: [RegExp, string][] = [
   [/[”“″ʺ˝„‟＂〃〞¨]/g, '"'],
   [/[−‐‑‒–—―﹣]/g, '-'],
   [/[①-⑳]/g, ' $& '],
+  [/([\d°'"])[¹²³⁴-⁹]+/g, '$1 '],
   [/(\d) ?度/g, '$1°'],
   [/(\d) ?分/g, "$1'"],
   [/(\d) ?秒/g, '$1"'],

@@ -96,11 +96,22 @@ function readPart(tokens: readonly Token[], index: number): Part {
     : {text, mark, end: index + 2};
 }
 
+/** True for the "and" of "3 minutes and 7 seconds". */
+function joinsSpeltOutParts(tokens: readonly Token[], index: number): boolean {
+  return (
+    /^(?:and|en|et|y|e|dan)$/.test(tokens[index]?.key ?? '') &&
+    tokens[index + 2]?.type === 'word'
+  );
+}
+
 function readNextPart(
   tokens: readonly Token[],
   previous: Part,
 ): Part | undefined {
-  const hasSeparator = previous.mark && isDecimalMark(tokens[previous.end]);
+  const hasSeparator =
+    previous.mark &&
+    (isDecimalMark(tokens[previous.end]) ||
+      joinsSpeltOutParts(tokens, previous.end));
   const index = previous.end + (hasSeparator ? 1 : 0);
   if (tokens[index]?.type !== 'number') {
     return undefined;

@@ -41,6 +41,7 @@ export function createToken(
 ): Token {
   const key = type === 'word' ? foldText(text) : text;
   const axisWord = type === 'word' ? findAxisWord(text, key) : undefined;
-  const mark = type === 'number' ? undefined : MARKS.get(key);
+  const isOrdinal = gap === 'cell' && (text === 'Second' || text === 'Segundo');
+  const mark = type === 'number' || isOrdinal ? undefined : MARKS.get(key);
   return {type, text, key, gap, cellIndex, axisWord, mark};
 }

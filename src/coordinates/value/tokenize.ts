@@ -67,6 +67,9 @@ function appendWordTokens(
   if (followsMark && text === 'L') {
     // Straight after an angle, L is the Portuguese leste.
     tokens.push({...token, axisWord: findAxisWord('leste')});
+  } else if (text === 'mT') {
+    // The Indonesian meter timur, where `mt` is only metres.
+    tokens.push({...token, axisWord: findAxisWord('easting')});
   } else if (token.axisWord || !(followsAngle || RUN_ON_PATTERN.test(text))) {
     tokens.push(token);
   } else {

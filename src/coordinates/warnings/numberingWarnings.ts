@@ -1,6 +1,7 @@
 import {groupBy} from '../../util/collections';
 import {isBlankRow} from '../convert/parseRow';
 import type {Warning} from '../derivationTypes';
+import type {PrintedTable} from '../readTable';
 import {parseLabels} from '../table/labelSequence';
 import type {SequenceLabel} from '../table/labelSequence';
 import type {CornerRow} from '../tableSchema';
@@ -13,6 +14,10 @@ interface NumberedRow extends SequenceLabel {
 
 /** Beacon numbers such as 1204, 877, 3310 are names, and not a sequence. */
 const MAX_TYPICAL_STEP = 4;
+/** A higher first number is a beacon's name. */
+const MAX_LATE_START = 99;
+/** A GPS numbers its waypoints on from the last trip. */
+const WAYPOINT_PATTERN = /^WP|\d{3}/i;
 
 function isSequence(sorted: readonly NumberedRow[]): boolean {
   const steps = sorted
@@ -23,17 +28,8 @@ function isSequence(sorted: readonly NumberedRow[]): boolean {
   );
 }
 
-function checkStep(
-  previous: NumberedRow | undefined,
-  current: NumberedRow,
-): Warning[] {
+function checkStep(previous: NumberedRow, current: NumberedRow): Warning[] {
   const reference = createRowReference(current.row, current.index);
-  if (!previous) {
-    const lacksFirstRow = current.ordinal === 2 && current.index === 0;
-    return lacksFirstRow
-      ? [{kind: 'gap', missingLabel: current.formatOrdinal(1), ...reference}]
-      : [];
-  }
   const step = current.ordinal - previous.ordinal;
   if (step === 0) {
     return isBlankRow(previous.row)
@@ -52,11 +48,36 @@ function checkStep(
     : [];
 }
 
+/** A list that starts at 2 has lost a row, and one that starts at 5 a page. */
+function checkStart(first: NumberedRow, mayStartLate: boolean): Warning[] {
+  const {row, index, ordinal, formatOrdinal} = first;
+  const mayBeHeight = row.rawText.endsWith(` ${row.label}`);
+  const startsLate =
+    ordinal > 2 &&
+    ordinal <= MAX_LATE_START &&
+    !WAYPOINT_PATTERN.test(row.label) &&
+    !mayBeHeight;
+  return index === 0 && (ordinal === 2 || (startsLate && !mayStartLate))
+    ? [
+        {
+          kind: 'gap',
+          missingLabel: formatOrdinal(1),
+          ...createRowReference(row, index),
+        },
+      ]
+    : [];
+}
+
 /** Warns where the numbering skips or repeats, which is how a lost row shows. */
-export function findNumberingWarnings(rows: readonly CornerRow[]): Warning[] {
+export function findNumberingWarnings({
+  selection: {rows, options},
+  facts,
+}: PrintedTable): Warning[] {
   if (rows.length < 2) {
     return [];
   }
+  // Parcels may be numbered through, and a stated area shows a lost page by itself.
+  const mayStartLate = options.length > 0 || facts.areas.length > 0;
   const numberedRows = parseLabels(rows.map(row => row.label)).flatMap(
     (label, index) => (label ? [{row: rows[index], index, ...label}] : []),
   );
@@ -64,8 +85,13 @@ export function findNumberingWarnings(rows: readonly CornerRow[]): Warning[] {
     .map(series => series.sort((a, b) => a.ordinal - b.ordinal))
     .filter(series => series.length > 1 && isSequence(series))
     .flatMap(series =>
-      series.flatMap((current, index) =>
-        isBlankRow(current.row) ? [] : checkStep(series[index - 1], current),
-      ),
+      series.flatMap((current, index) => {
+        if (isBlankRow(current.row)) {
+          return [];
+        }
+        return index === 0
+          ? checkStart(current, mayStartLate)
+          : checkStep(series[index - 1], current);
+      }),
     );
 }

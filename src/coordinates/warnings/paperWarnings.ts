@@ -73,9 +73,13 @@ export function findAreaWarnings(
 /** Catches a lost last row, which leaves no gap in the numbering. */
 export function findCountWarnings({
   rows,
-  facts: {cornerCount = 0},
+  facts: {cornerCount = 0, minCornerCount = 0},
 }: PrintedTable): Warning[] {
-  return rows.length > 0 && rows.length < cornerCount
-    ? [{kind: 'count', statedCount: cornerCount, rowCount: rows.length}]
-    : [];
+  if (rows.length === 0) {
+    return [];
+  }
+  if (rows.length < cornerCount) {
+    return [{kind: 'count', statedCount: cornerCount, rowCount: rows.length}];
+  }
+  return rows.length < minCornerCount ? [{kind: 'incomplete'}] : [];
 }

@@ -1,7 +1,7 @@
 import type {LatLng} from '../../geo/types';
 import {convertParsedRow, hasPosition} from '../convert/convertRow';
 import type {ParsedRow} from '../convert/parseRow';
-import {getLayout} from '../convert/rowLayout';
+import {getFirstAxis, getLayout} from '../convert/rowLayout';
 import type {Corner, Interpretation, Warning} from '../derivationTypes';
 import {isUnsigned} from '../fixes/choosePlacement';
 import type {PlacementChoice} from '../fixes/choosePlacement';
@@ -22,12 +22,16 @@ interface PlacementContext {
 
 const AXES: GeoAxis[] = ['lat', 'lng'];
 
+/** A zone on the row, as in `21N 245883 688950`, stands before the easting. */
 function isOrderAssumed({
-  centralRow: {row},
+  centralRow,
   interpretation,
 }: PlacementContext): boolean {
+  const {row, values} = centralRow;
   return (
-    row.rawText !== '' && Boolean(getLayout(row, interpretation).isOrderAssumed)
+    row.rawText !== '' &&
+    !values[0]?.zone &&
+    Boolean(getLayout(row, interpretation).isOrderAssumed)
   );
 }
 
@@ -147,12 +151,33 @@ function isOrderOpen(context: PlacementContext): boolean {
   );
 }
 
+/** Warns where `A-0.6` would be as plausible if its minus were only a dash. */
+function checkJoinedMinus(
+  {centralRow, facts: {flags, countryCodes}, interpretation}: PlacementContext,
+  position: LatLng,
+): Warning[] {
+  if (!flags.includes('joinedMinus') || !centralRow.values[0]?.sign) {
+    return [];
+  }
+  const axis = getFirstAxis(centralRow, interpretation);
+  const mirrored = {...position, [axis]: -position[axis]};
+  const isPlausible =
+    countryCodes.length > 0
+      ? measureRegionFit(mirrored, countryCodes) === 'inside'
+      : findCountryCode(mirrored) !== null;
+  return isPlausible ? [{kind: 'hemisphere', axis}] : [];
+}
+
 /** Checks where the table as a whole lands. */
 export function findPlacementWarnings(context: PlacementContext): Warning[] {
   const {countryCodes, flags} = context.facts;
   const corner = convertParsedRow(context.centralRow, context.interpretation);
   if (!hasPosition(corner) || flags.includes('savedPoints')) {
     return [];
+  }
+  const dashWarnings = checkJoinedMinus(context, corner);
+  if (dashWarnings.length > 0) {
+    return dashWarnings;
   }
   if (countryCodes.length === 0) {
     return checkWithoutRegion(context, corner);

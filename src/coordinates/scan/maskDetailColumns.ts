@@ -1,0 +1,126 @@
+import {groupBy, splitWhere} from '../../util/collections';
+import {findMentions} from '../heading/findMentions';
+import {hasBothAxes} from '../heading/selectHeadingLines';
+import {findAxisWord} from '../value/axisWords';
+import type {Token} from '../value/token';
+import {alignCells} from './alignCells';
+import {maskCells} from './line';
+import type {Cell, Line} from './line';
+import {
+  isBearingWord,
+  isDestinationWord,
+  isMetreUnit,
+  isParcelWord,
+  isQuantityWord,
+  isRemarkHeading,
+  isSurveyHeading,
+} from './vocabulary';
+
+interface Columns {
+  headings: readonly Cell[];
+  axisHeadings: Cell[];
+  detailHeadings: Cell[];
+  remarkHeadings: Cell[];
+}
+
+/** Excludes the bare degrees or minutes of a value that is split over columns. */
+const WHOLE_VALUE_PATTERN = /\d{5}|\d[^\dA-Za-z]{1,2}\d/;
+const DETAIL_WORD_TESTS = [
+  isBearingWord,
+  isDestinationWord,
+  isMetreUnit,
+  isQuantityWord,
+  isRemarkHeading,
+  isSurveyHeading,
+];
+
+function listCellsWith(
+  {cells, tokens}: Line,
+  isMatch: (token: Token) => boolean,
+): Cell[] {
+  return tokens.filter(isMatch).map(token => cells[token.cellIndex]);
+}
+
+function isHeadingLine(line: Line): boolean {
+  return (
+    line.cells.length > 1 &&
+    !line.cells.some(({text}) => WHOLE_VALUE_PATTERN.test(text)) &&
+    line.tokens.filter(token => token.type === 'number').length <
+      line.cells.length / 2 &&
+    hasBothAxes(findMentions(line))
+  );
+}
+
+function readColumns(line: Line): Columns {
+  const {cells} = line;
+  const axisHeadings = [...new Set(findMentions(line).map(({cell}) => cell))];
+  // The first column holds the labels, and so may one between two positions.
+  const outerHeadings = [
+    ...cells.slice(1, cells.indexOf(axisHeadings[0])),
+    ...cells.slice(cells.indexOf(axisHeadings[axisHeadings.length - 1]) + 1),
+  ];
+  return {
+    headings: cells,
+    axisHeadings,
+    detailHeadings: listCellsWith(line, token =>
+      DETAIL_WORD_TESTS.some(isKind => isKind(token)),
+    ).filter(cell => outerHeadings.includes(cell)),
+    remarkHeadings: listCellsWith(line, isRemarkHeading),
+  };
+}
+
+/** Returns nothing unless each axis heading stands above exactly one whole value. */
+function listDetailCells(
+  row: Line,
+  {headings, axisHeadings, detailHeadings, remarkHeadings}: Columns,
+): {cell: Cell; heading: Cell}[] {
+  const alignedCells = alignCells(row.cells, headings).flatMap(
+    (heading, index) => (heading ? {cell: row.cells[index], heading} : []),
+  );
+  const isAligned = axisHeadings.every(axisHeading => {
+    const values = alignedCells.filter(({heading}) => heading === axisHeading);
+    return values.length === 1 && WHOLE_VALUE_PATTERN.test(values[0].cell.text);
+  });
+  // A remark such as "Block B" may be all that tells two parcels apart.
+  const parcelCells = listCellsWith(row, isParcelWord);
+  return isAligned
+    ? alignedCells.filter(
+        ({cell, heading}) =>
+          detailHeadings.includes(heading) &&
+          !(remarkHeadings.includes(heading) && parcelCells.includes(cell)),
+      )
+    : [];
+}
+
+/** Hemisphere letters often have no heading, and then stand under the next one. */
+function isHemisphereColumn(cells: readonly Cell[]): boolean {
+  const axes = cells.map(({text}) => findAxisWord(text)?.axis);
+  return axes.every(axis => axis !== undefined && axis === axes[0]);
+}
+
+function maskTable([headingLine, ...rows]: Line[]): Line[] {
+  const columns = isHeadingLine(headingLine) && readColumns(headingLine);
+  if (!columns || columns.detailHeadings.length === 0) {
+    return [headingLine, ...rows];
+  }
+  const cellsByHeading = groupBy(
+    rows.flatMap(row => listDetailCells(row, columns)),
+    ({heading}) => heading,
+  );
+  const detailCells = new Set(
+    [...cellsByHeading.values()]
+      .map(column => column.map(({cell}) => cell))
+      .filter(cells => !isHemisphereColumn(cells))
+      .flat(),
+  );
+  return [headingLine, ...rows.map(row => maskCells(row, detailCells))];
+}
+
+/**
+ * Hides from the scanner the columns that are headed as sides, bearings,
+ * distances, heights, dates or remarks. Their contents look like coordinates
+ * (`S 20°41' W`) or like hemispheres (the side `E-F`).
+ */
+export function maskDetailColumns(lines: readonly Line[]): Line[] {
+  return splitWhere(lines, (_, line) => isHeadingLine(line)).flatMap(maskTable);
+}
