@@ -84,3 +84,9 @@ test('reads a datum from the remarks', () => {
     {kind: 'datum'},
   ]);
 });
+
+test('labels a position by the corner that its side runs to', () => {
+  const text =
+    'Start: P1  5.2000  -55.2000\nFrom\tTo\tLatitude\tLongitude\nP1\tP2\t5.2000\t-55.1900';
+  expect(deriveText(text).rows.map(row => row.label)).toEqual(['P1', 'P2']);
+});

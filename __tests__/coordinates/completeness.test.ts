@@ -40,10 +40,14 @@ describe('a paper with more corners than positions', () => {
     expectCleanSquare(deriveTable(pastePages(firstPage, SQUARE_ROWS[3])));
   });
 
-  test('reads a corner count that is spelt out', () => {
-    expect(
-      deriveText(`Begrensd door de zeven punten:\n${SQUARE_TABLE}`).warnings,
-    ).toEqual([{kind: 'count', statedCount: 7, rowCount: 4}]);
+  test.each([
+    'Begrensd door de zeven punten',
+    'All 7 pillars',
+    'Showing 4 of 7 entries',
+  ])('reads the corner count in "%s"', text => {
+    expect(deriveText(`${text}\n${SQUARE_TABLE}`).warnings).toEqual([
+      {kind: 'count', statedCount: 7, rowCount: 4},
+    ]);
   });
 });
 
@@ -72,6 +76,11 @@ describe('a position that is not a corner', () => {
     [
       'a numbered tie point',
       [HEADING, '0\t5.2050\t-55.2100\ttie point', ...SQUARE_ROWS].join('\n'),
+      [0],
+    ],
+    [
+      'a base station',
+      [HEADING, '0\t5.2050\t-55.2100\tBASE', ...SQUARE_ROWS].join('\n'),
       [0],
     ],
     ['a cancelled row', `${SQUARE_TABLE}\n5\t5.2050\t-55.2100\tANULADO`, [4]],

@@ -66,6 +66,7 @@ test.each([
   'EPSG:32718',
   'SRID=32718',
   'WGS84 18S',
+  'WGS84_18L',
   'WGS_1984_UTM_Zone_18S',
 ])('reads the zone from "%s"', text => {
   expect(deriveText(`${text}\n${PERU_TABLE}`)).toMatchObject({
@@ -102,6 +103,12 @@ test('reads one corner a column under a heading V', () => {
 test('takes the E of "Sommet E : x" as a label', () => {
   expect(pastePages('Sommet E : x = 253542 ; y = 506038').rows).toMatchObject([
     {label: 'E', values: ['253542', '506038']},
+  ]);
+});
+
+test('pairs a five-digit northing that has a line of its own', () => {
+  expect(pastePages('Easting: 415392\nNorthing: 70920').rows).toMatchObject([
+    {values: ['415392', '70920']},
   ]);
 });
 

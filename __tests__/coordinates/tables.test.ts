@@ -62,6 +62,14 @@ describe('layouts', () => {
       GPX: formatRows('<wpt lon="{lng}" lat="{lat}"/>'),
       'geo URIs': formatRows('geo:{lat},{lng}?z=16'),
       'D M S as subheadings': `Pt\tLat D\tM\tS\tLon D\tM\tS\n${formatRows('{n}\t{lat}\t-{lng}', SPLIT_DMS)}`,
+      'Lat S as the seconds column': `Punto\tLat G\tLat M\tLat S\tLong G\tLong M\tLong S\n${formatRows('{n}\t{lat}\t-{lng}', SPLIT_DMS)}`,
+      'a filled-in form': formatRows(
+        'Lat _{lat}_ N  Long __{lng}__',
+      ).replaceAll('__-', 'W __'),
+      "the Symbol font's marks": formatRows('{n} {lat}N {lng}W', SQUARE_DMS)
+        .replaceAll('°', '\uf0b0')
+        .replaceAll("'", '\uf0a2')
+        .replaceAll('"', '\uf0b2'),
       'Est. as the station column': `Est.\tLongitud\tLatitud\n${formatRows('{n}\t{lng}\t{lat}', SQUARE_DMS)}\nSurinam`,
       'a length that is headed Longitud': `Punto Longitud (m) Latitud Longitud\n${formatRows('{n} 1105.20 {lat} {lng}')}`,
       'a value a line with no marks': formatRows(
@@ -196,6 +204,7 @@ describe('prose', () => {
     'Point {letter} : intersection du parallèle {lat} Nord avec le méridien {lng} Ouest.\nDe ce point, la limite suit le parallèle {lat} Nord.',
     'Ponto {letter} - {lat} norte e {lng} oeste;',
     'Hito Nº {n} a {lng} Long. W y {lat} Lat. N',
+    'het hoekpunt {letter} ligt op {lat} Noorderbreedte en {lng} lengte bewesten Greenwich,',
     '拐点{n}：西经{lng}，北纬{lat}',
     'thencetoPoint{letter}atlongitude{lng}Wandlatitude{lat}N;',
   ])('reads %j', template => {

@@ -20,7 +20,7 @@ const CORNERS =
 const COUNT_PATTERN = new RegExp(
   [
     `(?:number of|no\\. of|numero de|nombre de|aantal|jumlah) ${CORNERS} ?[:=]? ?${COUNT}\\b`,
-    `\\b(?:by|of|with|following|the|de|por|par|los|les|pelos|door|volgende|dari) ${COUNT}(?: \\(\\w+\\))? (?:${CORNERS}|points|punten|puntos|pontos)`,
+    `\\b(?:by|of|with|following|the|all|alle|de|por|par|los|les|pelos|door|volgende|dari) ${COUNT}(?: \\(\\w+\\))? (?:${CORNERS}|entries|points|punten|puntos|pontos)`,
     '(\\d{1,5}) ?个拐点',
   ].join('|'),
 );

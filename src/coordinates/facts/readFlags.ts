@@ -25,7 +25,13 @@ const FLAG_TERMS: [PageFlag, string[]][] = [
       'production sharing|petroleum|hydrocarb|hidrocarb|territorial sea|exclusive economic|海域|海上',
     ],
   ],
-  ['pointDms', ['d\\.mm ?ss|度\\.?分秒']],
+  [
+    'pointDms',
+    [
+      'd\\.mm|度\\.?分秒',
+      '(?:degre?es|graden|grados|graus|derajat)(?:[,.]| and| en| et| y| e| dan)? ?(?:minut|menit)',
+    ],
+  ],
   [
     'grads',
     [

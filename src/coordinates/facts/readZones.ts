@@ -6,7 +6,7 @@ import {findEpsgRange} from './readDatums';
 const NORTH_SOUTH =
   'north|noord|norte|nord|utara|south|zuid|selatan|sud|sur|sul';
 const ZONE_PATTERN = new RegExp(
-  "(z[o0]n[ae]s?|fusos?|husos?|fuseau|(?:utm|84)[ _]?z(?=\\d)|utm|wgs.?84(?=[ ,_-]+\\d\\d ?[ns]\\b(?! ?\\d)))(?:\\s*\\(?utm\\)?)?[\\s:=.,'_(-]{0,6}(?:n[°o]\\.? ?)?" +
+  "(z[o0]n[ae]s?|fusos?|husos?|fuseau|(?:utm|84)[ _]?z(?=\\d)|utm|wgs.?84(?=[ ,_-]+\\d\\d(?: [ns]|[c-x])\\b(?! ?\\d)))(?:\\s*\\(?utm\\)?)?[\\s:=.,'_(-]{0,6}(?:n[°o]\\.? ?)?" +
     `(\\d\\d?)(?![\\d°'?#%]|[.,]\\d| \\d{3}\\b)(?: ?(?:/|-|&|y|e|et|and|en|dan) ?(\\d\\d)\\b)?(?:,(?= [a-z]{3}))?[ (-]{0,2}(${NORTH_SOUTH}|l[su]\\b|[a-z](?![a-z°])|[ns](?=wgs|datum))?`,
   'gi',
 );

@@ -1,6 +1,8 @@
 import {isMetreUnit} from '../scan/vocabulary';
 import type {Token} from '../value/token';
 
+const MAX_DMS_HEADING_TOKEN_COUNT = 8;
+
 function isConjunctionLetter(tokens: readonly Token[], index: number): boolean {
   const {text, gap} = tokens[index];
   return (
@@ -31,14 +33,14 @@ function isOtherLetter(tokens: readonly Token[], index: number): boolean {
   return /z/i.test(text) || followsNumber || (opensLine && hasLaterLatitude());
 }
 
-/** True for the `S` of `D M S`. */
+/** True for the `S` of `D M S` and of `Lat D, Lat M, Lat S`. */
 function isSecondsLetter(tokens: readonly Token[], index: number): boolean {
   if (tokens[index].key !== 's') {
     return false;
   }
   const keysBefore = tokens
-    .slice(Math.max(0, index - 4), index)
-    .filter(token => token.type === 'word')
+    .slice(Math.max(0, index - MAX_DMS_HEADING_TOKEN_COUNT), index)
+    .filter(({type, text}) => type === 'word' && text.length === 1)
     .map(token => token.key);
   return /\b[dg] m$/.test(keysBefore.join(' '));
 }

@@ -24,7 +24,7 @@ export const PLACE_NAMES: Record<string, string> = {
   GH: 'Accra, Ashanti, Tarkwa, Obuasi, Kumasi',
   GN: 'Conakry, Boké, Siguiri, Kankan',
   GY: 'British Guiana, Mazaruni, Cuyuni, Potaro, Essequibo, GGMC',
-  ID: 'Kalimantan, Sulawesi, Sumatera, Sumatra, Maluku, Nusa Tenggara, Jawa, Jakarta, Bangka, Kabupaten, Kecamatan',
+  ID: '印度尼西亚, Kalimantan, Sulawesi, Sumatera, Sumatra, Maluku, Nusa Tenggara, Jawa, Jakarta, Bangka, Kabupaten, Kecamatan',
   KE: 'Nairobi, Kakamega, Migori',
   ML: 'Bamako, Kayes, Sikasso, Kéniéba, Koulikoro',
   MM: 'Burma',

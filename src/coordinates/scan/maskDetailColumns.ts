@@ -8,8 +8,8 @@ import {maskCells} from './line';
 import type {Cell, Line} from './line';
 import {
   isBearingWord,
-  isDestinationWord,
   isMetreUnit,
+  isNextCornerHeading,
   isParcelWord,
   isQuantityWord,
   isRemarkHeading,
@@ -27,7 +27,6 @@ interface Columns {
 const WHOLE_VALUE_PATTERN = /\d{5}|\d[^\dA-Za-z]{1,2}\d/;
 const DETAIL_WORD_TESTS = [
   isBearingWord,
-  isDestinationWord,
   isMetreUnit,
   isQuantityWord,
   isRemarkHeading,
@@ -54,17 +53,24 @@ function isHeadingLine(line: Line): boolean {
 function readColumns(line: Line): Columns {
   const {cells} = line;
   const axisHeadings = [...new Set(findMentions(line).map(({cell}) => cell))];
-  // The first column holds the labels, and so may one between two positions.
-  const outerHeadings = [
-    ...cells.slice(1, cells.indexOf(axisHeadings[0])),
-    ...cells.slice(cells.indexOf(axisHeadings[axisHeadings.length - 1]) + 1),
-  ];
+  const leftHeadings = cells.slice(1, cells.indexOf(axisHeadings[0]));
+  const rightHeadings = cells.slice(
+    cells.indexOf(axisHeadings[axisHeadings.length - 1]) + 1,
+  );
+  const detailCells = listCellsWith(line, token =>
+    DETAIL_WORD_TESTS.some(isKind => isKind(token)),
+  );
+  const nextCornerCells = listCellsWith(line, isNextCornerHeading);
   return {
     headings: cells,
     axisHeadings,
-    detailHeadings: listCellsWith(line, token =>
-      DETAIL_WORD_TESTS.some(isKind => isKind(token)),
-    ).filter(cell => outerHeadings.includes(cell)),
+    // The first column, and a "To" before the position, may hold the corner's label.
+    detailHeadings: [
+      ...leftHeadings.filter(cell => detailCells.includes(cell)),
+      ...rightHeadings.filter(
+        cell => detailCells.includes(cell) || nextCornerCells.includes(cell),
+      ),
+    ],
     remarkHeadings: listCellsWith(line, isRemarkHeading),
   };
 }

@@ -39,10 +39,15 @@ export const isQuantityWord = createMatcher(
 
 /** Heads a column of sides, neighbours, heights or dates. */
 export const isSurveyHeading = createMatcher(
-  'side line leg course next length dist adjoining adjoiner neighbour neighbor elev alt height z date time',
-  'zijde naar belending belendingen cote vers longueur riverain',
-  'lado pv colindante colindancia altura fecha para vante confrontante confrontacao confrontacoes data',
-  'sisi ke tinggi elevasi tanggal 边 距 高 邻 日',
+  'side line leg course length dist adjoining adjoiner neighbour neighbor elev alt height z date time',
+  'zijde belending belendingen cote longueur riverain',
+  'lado colindante colindancia altura fecha confrontante confrontacao confrontacoes data',
+  'sisi tinggi elevasi tanggal 边 距 高 邻 日',
+);
+
+/** Heads the column that names the other end of each side. */
+export const isNextCornerHeading = createMatcher(
+  'to next naar vers pv para vante ke 至',
 );
 
 export const isRemarkHeading = createMatcher(

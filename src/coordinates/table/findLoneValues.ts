@@ -11,7 +11,7 @@ import type {ScannedLine} from '../scan/scanPage';
 import {scoreAngle} from '../scan/scorePair';
 import {isBoundaryWord, isCornerWord} from '../scan/vocabulary';
 import type {Numeral} from '../value/numeral';
-import {MIN_EASTING_M} from '../value/numeral';
+import {MIN_EASTING_M, MIN_GRID_VALUE_M} from '../value/numeral';
 import type {PlacedValue} from './entry';
 
 /** A coordinate whose partner is not next to it. */
@@ -62,11 +62,14 @@ function isCoordinate(
   // A fee or a file number in a clause can be near the easting by chance.
   const hasEvidence =
     (isNear && mayNameCorner) || fillsLine || Boolean(prefix ?? suffix);
-  if (numeral.notation === 'metres') {
-    return numeral.magnitude >= MIN_EASTING_M && hasEvidence;
-  }
   const hasAxisName =
     prefix?.isCompass === false || suffix?.isCompass === false;
+  if (numeral.notation === 'metres') {
+    return (
+      hasEvidence &&
+      numeral.magnitude >= (hasAxisName ? MIN_GRID_VALUE_M : MIN_EASTING_M)
+    );
+  }
   return (
     hasEvidence &&
     scoreAngle(numeral) >= MIN_ANGLE_SCORES[hasAxisName ? 'named' : 'unnamed']

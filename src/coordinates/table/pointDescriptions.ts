@@ -5,7 +5,7 @@ import type {Entry} from './entry';
 
 /** What papers call a point that locates the claim and is not one of its corners. */
 const REFERENCE_POINT_TERMS = [
-  'tie[ -]?(?:point|line)|tied to|reference(?! ?(?::|no\\b|number))|control point|bench ?mark|trig|centroid|cent(?:re|er)(?! ?line| of the (?:river|road|creek))|bllm',
+  'tie[ -]?(?:point|line)|tied to|reference(?! ?(?::|no\\b|number))|control point|base(?: station|$)|bench ?mark|trig|centroid|cent(?:re|er)(?! ?line| of the (?:river|road|creek))|bllm',
   'referentie ?punt|aansluitpunt|aanknopingspunt|vast punt|middelpunt',
   'repere|rattachement|point central',
   'referencia(?! ?:)|amarre|arcifinio|punto (?:medio|de control|de interes)|centro',

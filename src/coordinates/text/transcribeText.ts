@@ -9,14 +9,15 @@ const ALIGNED_CELL_PATTERN = /(\s{2,})/;
 const QUOTED_CSV_PATTERN = /^"[^"]*",|,"[^"]*"$/;
 
 /**
- * Removes Markdown bold, dot leaders and the quotes around a number in XML or
- * JSON, and restores a spelt-out degree mark.
+ * Removes Markdown bold, dot leaders, and the quotes or a form's underscores
+ * around a number, and restores a spelt-out degree mark.
  */
 function removeMarkup(text: string): string {
   return text
     .replace(/\*\*/g, '')
     .replace(/\.{4,}/g, '  ')
     .replace(/(=|": ?)["'](-?\d+\.\d+)["']/g, '$1$2')
+    .replace(/(^|\s)_+([\d.,]+)_+/g, '$1$2')
     .replace(/\(degrees?\)|&deg;/g, '°');
 }
 

@@ -12,19 +12,19 @@ export interface AxisWord {
 const WORD_GROUPS: [AxisWord, string][] = [
   [
     {axis: 'lat', direction: 'N', kind: 'compass'},
-    'n north noord noorder nord norte utara 北',
+    'n north noord noorder benoorden nord norte utara 北',
   ],
   [
     {axis: 'lat', direction: 'S', kind: 'compass'},
-    's z south zuid zuider sud sur sul selatan 南',
+    's z south zuid zuider bezuiden sud sur sul selatan 南',
   ],
   [
     {axis: 'lng', direction: 'E', kind: 'compass'},
-    'e east oost ooster est este leste timur 东',
+    'e east oost ooster beoosten est este leste timur 东',
   ],
   [
     {axis: 'lng', direction: 'W', kind: 'compass'},
-    'w west wester ouest oeste barat wgr wg 西',
+    'w west wester bewesten ouest oeste barat wgr wg 西',
   ],
   [{axis: 'lng', direction: 'O', kind: 'compass'}, 'o'],
   [

@@ -2,13 +2,14 @@ const SPECIAL_CHARACTER_PATTERN = /[^\t -_a-~°]/;
 
 /**
  * Applied before NFKC, which would turn `º` into `o`, split `″` in two, and
- * join `①` or a footnote's `¹` to the number beside it.
+ * join `①` or a footnote's `¹` to the number beside it. The code points from
+ * U+F000 up are the Symbol font's marks, as copied from a PDF.
  */
 const UNICODE_REPLACEMENTS: [RegExp, string][] = [
   [/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, ''],
-  [/ ?\u030a|[º˚⁰ᵒ∘◦]/g, '°'],
-  [/ \u0301|[`’‘´′ʹʼ‛＇]/g, "'"],
-  [/[”“″ʺ˝„‟＂〃〞¨]/g, '"'],
+  [/ ?\u030a|[º˚⁰ᵒ∘◦\uf0b0]/g, '°'],
+  [/ \u0301|[`’‘´′ʹʼ‛＇\uf0a2]/g, "'"],
+  [/[”“″ʺ˝„‟＂〃〞¨\uf0b2]/g, '"'],
   [/[−‐‑‒–—―﹣]/g, '-'],
   [/[①-⑳]/g, ' $& '],
   [/([\d°'"])[¹²³⁴-⁹]+/g, '$1 '],

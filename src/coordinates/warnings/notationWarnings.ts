@@ -1,7 +1,7 @@
 import type {Warning} from '../derivationTypes';
 import type {PrintedTable} from '../readTable';
 
-const POINT_DMS_PATTERN = /^\D*\d{1,3}[.,][0-5]\d([0-5]\d)\d{0,3}\D*$/;
+const POINT_DMS_PATTERN = /^\D*\d{1,3}[.,][0-5]\d(?:([0-5]\d)\d{0,3})?\D*$/;
 /** True decimals fit the pattern 36% of the time: ten of them, once in 27,000 tables. */
 const MIN_DISTINCT_VALUE_COUNT = 10;
 const GRATICULE_STEP_SECONDS = 15;
