@@ -1,11 +1,11 @@
 import {StatusBar} from 'react-native';
 import {RootNavigator} from './app/navigation/RootNavigator';
 import {RootProviders} from './app/providers/RootProviders';
-import type {Services} from './app/providers/ServicesContext';
+import type {RootProps} from './app/providers/RootProviders';
 
-export function App({services}: {services: Services}) {
+export function App({services, store}: RootProps) {
   return (
-    <RootProviders services={services}>
+    <RootProviders services={services} store={store}>
       <StatusBar barStyle="dark-content" />
       <RootNavigator />
     </RootProviders>

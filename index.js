@@ -5,11 +5,14 @@ import {App} from './App';
 import {name as appName} from './app.json';
 import {createPhoneServices} from './app/services';
 import {deleteTemporaryFiles} from './app/services/temporaryFiles';
+import {createAppStore} from './src/redux/store';
 
 const services = createPhoneServices();
+// Android remounts PhoneApp for each new activity, while background work continues.
+const store = createAppStore(services);
 
 function PhoneApp() {
-  return <App services={services} />;
+  return <App services={services} store={store} />;
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../App';
+import {createAppStore} from '../src/redux/store';
 import {createBrowserServices} from './browser/services';
 import {DevPanel} from './panel/DevPanel';
 
@@ -14,7 +15,8 @@ function getElement(id: string): HTMLElement {
 // A phone has the font before the first frame. A late font shifts the layout.
 await document.fonts.load('1em Ionicons');
 
+const services = createBrowserServices();
 createRoot(getElement('app')).render(
-  <App services={createBrowserServices()} />,
+  <App services={services} store={createAppStore(services)} />,
 );
 createRoot(getElement('panel')).render(<DevPanel />);

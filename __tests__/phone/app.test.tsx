@@ -5,6 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {App} from '../../App';
+import {createAppStore} from '../../src/redux/store';
 import {createTestServices} from '../support/testStore';
 
 jest.mock('@react-native-vector-icons/ionicons/static', () => ({
@@ -17,11 +18,8 @@ async function renderMapScreen(MapView) {
     requestPermission: async () => {},
     watchPosition: jest.fn(() => stopWatching),
   };
-  render(
-    <App
-      services={createTestServices({deviceLocale: 'en', location, MapView})}
-    />,
-  );
+  const services = createTestServices({deviceLocale: 'en', location, MapView});
+  render(<App services={services} store={createAppStore(services)} />);
   await fireEventAsync(
     await screen.findByTestId('main-map', {}, {timeout: 30_000}),
     'layout',

@@ -1,5 +1,6 @@
 import {pickFile, read, stat} from '@dr.pogodin/react-native-fs';
 import Geolocation from '@react-native-community/geolocation';
+import NetInfo from '@react-native-community/netinfo';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
 import {AppRegistry} from 'react-native';
@@ -74,6 +75,16 @@ test('Review opens for typed points', async () => {
 test('Settings renders', async () => {
   await openTab('Settings');
   expect(screen.getByText('简体中文')).toBeOnTheScreen();
+});
+
+test('a remounted root does not start the background work again', async () => {
+  await openTab('Markers');
+  await screen.unmountAsync();
+  NetInfo.addEventListener.mockClear();
+
+  await openTab('Markers');
+
+  expect(NetInfo.addEventListener).not.toHaveBeenCalled();
 });
 
 test('registers the headless task that the Android module starts', () => {

@@ -1,11 +1,10 @@
-import {useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {createAppStore} from '../../src/redux/store';
+import type {AppStore} from '../../src/redux/store';
 import {ToastHost} from '../common/toast';
 import {colors} from '../styles/theme';
 import {LanguageProvider} from './LanguageProvider';
@@ -13,11 +12,16 @@ import {ServicesContext} from './ServicesContext';
 import type {Services} from './ServicesContext';
 import {StartupGate} from './StartupGate';
 
+export interface RootProps {
+  services: Services;
+  store: AppStore;
+}
+
 export function RootProviders({
   services,
+  store,
   children,
-}: PropsWithChildren<{services: Services}>) {
-  const [store] = useState(() => createAppStore(services));
+}: PropsWithChildren<RootProps>) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>

@@ -13,7 +13,7 @@ import type {AppThunk} from './store';
 import {startSync} from './syncThunks';
 
 /** Loads the stored state, then starts the background work that depends on it. */
-export function startApp(): AppThunk {
+function runStartup(): AppThunk {
   return async (dispatch, _getState, {services: {deviceMonitor}}) => {
     const [settings, cameras, claims] = await Promise.all([
       dispatch(loadCollection(settingsCollection)),
@@ -32,5 +32,18 @@ export function startApp(): AppThunk {
       dispatch(foregroundChanged(isForeground)),
     );
     await Promise.all([dispatch(startOfflineMaps()), dispatch(startSync())]);
+  };
+}
+
+/** Starts the store once. Only a call after a failed start runs it again. */
+export function startApp(): AppThunk {
+  return async (dispatch, _getState, context) => {
+    context.startup ??= dispatch(runStartup());
+    try {
+      await context.startup;
+    } catch (error) {
+      context.startup = undefined;
+      throw error;
+    }
   };
 }

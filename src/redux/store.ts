@@ -27,6 +27,8 @@ export interface ThunkContext {
   /** By draft id. */
   activeReads: Map<string, ReadTask<unknown>>;
   tiles: TileRuntime;
+  /** The pending or successful run of `startApp`. */
+  startup?: Promise<void>;
 }
 
 const rootReducer = combineReducers({

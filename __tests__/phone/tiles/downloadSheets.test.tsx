@@ -4,6 +4,7 @@ import {RouteDownloadSheet} from '../../../app/components/download/RouteDownload
 import {RootProviders} from '../../../app/providers/RootProviders';
 import {buildTestClaim} from '../../../dev/stubs/claimFactory';
 import {claimCollection} from '../../../src/claims/claim';
+import {createAppStore} from '../../../src/redux/store';
 import {saveRecords} from '../../../src/storage/records';
 import {createTestServices} from '../../support/testStore';
 
@@ -35,7 +36,11 @@ async function renderSheet(sheet, overrides) {
     ...overrides,
   });
   await saveRecords(services.keyValueStore, claimCollection, [CLAIM]);
-  await renderAsync(<RootProviders services={services}>{sheet}</RootProviders>);
+  await renderAsync(
+    <RootProviders services={services} store={createAppStore(services)}>
+      {sheet}
+    </RootProviders>,
+  );
 }
 
 async function pressButton(name) {
