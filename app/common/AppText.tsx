@@ -1,6 +1,6 @@
 import {StyleSheet, Text} from 'react-native';
 import type {TextProps} from 'react-native';
-import {colors, typography} from '../styles/theme';
+import {colors, maxFontScales, typography} from '../styles/theme';
 import type {ColorName} from '../styles/theme';
 
 interface Props extends TextProps {
@@ -16,6 +16,7 @@ export function AppText({
 }: Props) {
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales.content}
       {...textProps}
       style={[styles.base, styles[variant], {color: colors[color]}, style]}
     />

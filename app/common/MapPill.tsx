@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, shadows, spacing} from '../styles/theme';
+import {colors, maxFontScales, radii, shadows, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import type {IconName} from './Icon';
@@ -22,7 +22,10 @@ export function MapPill({icon, label, tone = 'neutral'}: Props) {
   return (
     <Row style={[styles.pill, styles[tone]]}>
       <Icon name={icon} size={16} color={LABEL_COLORS[tone]} />
-      <AppText variant="tag" color={LABEL_COLORS[tone]}>
+      <AppText
+        variant="tag"
+        maxFontSizeMultiplier={maxFontScales.overMap}
+        color={LABEL_COLORS[tone]}>
         {label}
       </AppText>
     </Row>

@@ -3,7 +3,7 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {colors, spacing} from '../styles/theme';
+import {colors, maxFontScales, spacing} from '../styles/theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
@@ -34,6 +34,7 @@ export function Screen({title, isTab, headerActions, children}: Props) {
           role="heading"
           variant="title"
           numberOfLines={2}
+          maxFontSizeMultiplier={maxFontScales.pinned}
           style={styles.title}>
           {title}
         </AppText>

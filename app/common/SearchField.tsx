@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {
   colors,
+  maxFontScales,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -25,6 +26,7 @@ export function SearchField({label, query, onChange}: Props) {
       <TextInput
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.secondaryText}
         value={query}
         onChangeText={onChange}

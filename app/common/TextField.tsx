@@ -3,6 +3,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import type {StyleProp, TextInputProps, ViewStyle} from 'react-native';
 import {
   colors,
+  maxFontScales,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -31,6 +32,7 @@ export function TextField({
       </AppText>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.secondaryText}
         {...inputProps}
         style={[

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
-import {colors, spacing} from '../styles/theme';
+import {colors, maxFontScales, spacing} from '../styles/theme';
 
 const TABS = [
   {name: 'Map', icon: 'map'},
@@ -37,7 +37,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               variant={isActive ? 'tag' : 'caption'}
               color={isActive ? 'primary' : 'text'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.5}>
+              maxFontSizeMultiplier={maxFontScales.pinned}>
               {t(`common.tabs.${name}`)}
             </AppText>
           </Touchable>

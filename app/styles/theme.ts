@@ -5,6 +5,8 @@ export const colors = {
   canvas: '#F6F6F6',
   hairline: '#EEEEEE',
   fill: '#F1F1F1',
+  /** Outlines a tinted surface, which is otherwise as light as the canvas. */
+  tintOutline: 'rgba(0, 0, 0, 0.08)',
   border: '#8F8F8F',
   translucentSurface: 'rgba(255, 255, 255, 0.92)',
   scrim: 'rgba(0, 0, 0, 0.66)',
@@ -63,6 +65,9 @@ export const typography = {
   tag: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
   caption: {fontSize: 12, lineHeight: 16},
 } as const satisfies Record<string, TextStyle>;
+
+/** Limits of the system's text size, which passes 300% on iOS. Pinned text cannot scroll. */
+export const maxFontScales = {content: 2, pinned: 1.5, overMap: 1.3} as const;
 
 export const MIN_TOUCH_SIZE = 44;
 export const opacities = {pressed: 0.6, disabled: 0.45} as const;

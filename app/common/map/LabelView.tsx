@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {MAX_LABEL_WIDTH_PT} from '../../../src/map/labels';
 import type {MapLabel} from '../../../src/map/labels';
-import {colors, radii, spacing} from '../../styles/theme';
+import {colors, maxFontScales, radii, spacing} from '../../styles/theme';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {Row} from '../Row';
@@ -20,7 +20,7 @@ export function LabelView({text, state}: Pick<MapLabel, 'text' | 'state'>) {
           variant="tag"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={maxFontScales.overMap}>
           {text}
         </AppText>
       </Row>

@@ -56,9 +56,10 @@ export function MapHud({
 }
 
 const styles = StyleSheet.create({
+  // Takes only the spare height, so that large pills cannot push the tools off screen.
   hud: {
+    flex: 1,
     alignItems: 'flex-start',
-    marginBottom: 'auto',
     pointerEvents: 'box-none',
   },
   pills: {

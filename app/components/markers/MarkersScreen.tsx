@@ -2,10 +2,8 @@ import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {selectClaims} from '../../../src/redux/claimsSlice';
-import {selectUnreadableRecordCount} from '../../../src/redux/storageSlice';
 import {createTextSearch} from '../../../src/util/textSearch';
 import {AppText} from '../../common/AppText';
-import {Banner} from '../../common/Banner';
 import {Button} from '../../common/Button';
 import {EmptyState} from '../../common/EmptyState';
 import {IconButton} from '../../common/IconButton';
@@ -16,13 +14,13 @@ import {useAppSelector} from '../../providers/storeHooks';
 import {layout} from '../../styles/layout';
 import {colors, spacing} from '../../styles/theme';
 import {RouteDownloadSheet} from '../download/RouteDownloadSheet';
-import {SyncConflictBanner} from '../sync/SyncConflictBanner';
 import {ClaimCard} from './ClaimCard';
+import {MarkersNotices, selectHasNotices} from './MarkersNotices';
 
 export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
   const {t} = useTranslation();
   const claims = useAppSelector(selectClaims);
-  const unreadableCount = useAppSelector(selectUnreadableRecordCount);
+  const hasNotices = useAppSelector(selectHasNotices);
   const [query, setQuery] = useState('');
   const [downloadClaimId, setDownloadClaimId] = useState<string | null>(null);
   const searchClaims = useMemo(
@@ -73,20 +71,13 @@ export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
           onPress={openScanner}
         />
       }>
-      {(claims.length > 0 || unreadableCount > 0) && (
+      {claims.length > 0 && (
         <View style={styles.toolbar}>
           <SearchField
             label={t('markers.search')}
             query={query}
             onChange={setQuery}
           />
-          {unreadableCount > 0 && (
-            <Banner
-              tone="warning"
-              message={t('markers.unreadableRecords', {count: unreadableCount})}
-            />
-          )}
-          <SyncConflictBanner />
         </View>
       )}
       <FlatList
@@ -104,6 +95,7 @@ export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={layout.scrollContent}
+        ListHeaderComponent={hasNotices ? <MarkersNotices /> : null}
         ListEmptyComponent={emptyState}
         ListFooterComponent={
           matches.length > 0 ? (
@@ -126,7 +118,6 @@ export function MarkersScreen({navigation}: TabScreenProps<'Markers'>) {
 
 const styles = StyleSheet.create({
   toolbar: {
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import type {ComponentProps, Ref} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions} from 'react-native';
 import type {TextInput} from 'react-native';
 import {TextField} from '../../../common/TextField';
 
@@ -9,6 +9,9 @@ const KEYBOARD_TYPE = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'visible-password',
 } as const);
+
+/** Fits a DMS value. With larger text the two fields stack, so that no digit is hidden. */
+const MIN_WIDTH_PT = 130;
 
 export interface ValueFieldHandle {
   focus(): void;
@@ -26,6 +29,7 @@ interface Props extends Pick<
 
 /** A coordinate field that can have text inserted at its caret. */
 export function ValueField({value, onChange, ref, ...fieldProps}: Props) {
+  const {fontScale} = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef({start: value.length, end: value.length});
   // Set only after an insertion: a permanently controlled selection fights the keyboard.
@@ -66,11 +70,11 @@ export function ValueField({value, onChange, ref, ...fieldProps}: Props) {
       autoCorrect={false}
       returnKeyType="next"
       submitBehavior="submit"
-      containerStyle={styles.field}
+      containerStyle={[styles.field, {flexBasis: MIN_WIDTH_PT * fontScale}]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  field: {flex: 1},
+  field: {flexGrow: 1, flexShrink: 1},
 });

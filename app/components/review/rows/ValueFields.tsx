@@ -38,7 +38,7 @@ export function ValueFields({
 
   return (
     <>
-      <Row>
+      <Row canWrap>
         <ValueField
           ref={firstRef}
           label={t(`review.axes.${axes[0]}`)}
