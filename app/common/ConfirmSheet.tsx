@@ -34,7 +34,14 @@ export function ConfirmSheet({
     sheetProps.onClose();
   });
 
+  function closeUnlessRunning() {
+    if (!confirmation.isRunning) {
+      sheetProps.onClose();
+    }
+  }
+
   function handleHidden() {
+    confirmation.clearFailure();
     if (isConfirmedRef.current) {
       isConfirmedRef.current = false;
       onFinished?.();
@@ -44,9 +51,13 @@ export function ConfirmSheet({
   return (
     <Sheet
       {...sheetProps}
+      onClose={closeUnlessRunning}
       onHidden={handleHidden}
       footer={
         <>
+          {confirmation.hasFailed && (
+            <Banner tone="danger" message={t('common.actionFailed')} />
+          )}
           <Button
             variant="danger"
             label={confirmLabel}
@@ -56,14 +67,12 @@ export function ConfirmSheet({
           <Button
             variant="secondary"
             label={t('common.cancel')}
+            isDisabled={confirmation.isRunning}
             onPress={sheetProps.onClose}
           />
         </>
       }>
       <AppText>{message}</AppText>
-      {confirmation.hasFailed && (
-        <Banner tone="danger" message={t('common.actionFailed')} />
-      )}
     </Sheet>
   );
 }

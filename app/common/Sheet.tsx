@@ -1,9 +1,12 @@
+import {useState} from 'react';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {Platform, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout} from '../styles/layout';
 import {colors, radii, spacing} from '../styles/theme';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {SheetHeader} from './SheetHeader';
 
 /** Keeps the sheet moving while JavaScript is busy reading or parsing. */
@@ -17,6 +20,8 @@ interface Props extends PropsWithChildren {
   onHidden?: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
+  /** Changes whenever other buttons replace those in `footer`. */
+  footerStep?: string;
   /** A virtualized list, shown beneath `children`. It cannot be nested in them. */
   list?: ReactNode;
 }
@@ -28,10 +33,19 @@ export function Sheet({
   onClose,
   onHidden,
   footer,
+  footerStep,
   list,
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
+  // While the sheet slides, the second tap of a double tap would hit its backdrop or a button.
+  const [isSliding, setIsSliding] = useState(true);
+
+  function handleSlideStart() {
+    setIsSliding(true);
+    Keyboard.dismiss();
+  }
+
   return (
     <Modal
       isVisible={isVisible}
@@ -39,15 +53,23 @@ export function Sheet({
       useNativeDriver={HAS_NATIVE_DRIVER}
       backdropOpacity={0.45}
       backdropTransitionOutTiming={1}
-      onBackdropPress={onClose}
+      onBackdropPress={() => !isSliding && onClose()}
       onBackButtonPress={onClose}
+      onModalWillShow={handleSlideStart}
+      onModalShow={() => setIsSliding(false)}
+      onModalWillHide={handleSlideStart}
       onModalHide={onHidden}
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, {paddingTop: insets.top + spacing.lg}]}>
         <View
-          style={[styles.sheet, {paddingBottom: insets.bottom + spacing.lg}]}>
+          collapsable={false}
+          style={[
+            styles.sheet,
+            {paddingBottom: insets.bottom + spacing.lg},
+            isSliding && layout.inert,
+          ]}>
           <SheetHeader title={title} onClose={onClose} style={styles.header} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -57,7 +79,11 @@ export function Sheet({
             {children}
           </ScrollView>
           {list}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <DoubleTapGuard step={footerStep} style={styles.footer}>
+              {footer}
+            </DoubleTapGuard>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -76,9 +102,5 @@ const styles = StyleSheet.create({
   header: {padding: spacing.sm, paddingLeft: spacing.lg},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
   listHeader: {flexShrink: 0},
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.lg,
-  },
+  footer: {paddingTop: spacing.lg, paddingHorizontal: spacing.lg},
 });

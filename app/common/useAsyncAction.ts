@@ -23,5 +23,11 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return {run, isRunning: status === 'running', hasFailed: status === 'failed'};
+  return {
+    run,
+    isRunning: status === 'running',
+    hasFailed: status === 'failed',
+    clearFailure: () =>
+      setStatus(current => (current === 'failed' ? 'idle' : current)),
+  };
 }

@@ -8,4 +8,6 @@ export const layout = StyleSheet.create({
   /** The content container of a screen's scroll view or list. */
   scrollContent: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
   stack: {gap: spacing.sm},
+  /** Absorbs taps. The view needs `collapsable={false}`, or toggling this reparents its children. */
+  inert: {pointerEvents: 'box-only'},
 });

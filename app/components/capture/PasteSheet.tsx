@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {NoCoordinatesError} from '../../../src/capture/draftEdits';
 import {InputLimitError} from '../../../src/coordinates';
 import {Button} from '../../common/Button';
@@ -30,6 +31,8 @@ export function PasteSheet({onSubmit, ...sheetProps}: Props) {
       changeText('');
       sheetProps.onClose();
     } catch (error) {
+      // On a small phone the keyboard leaves no room for the error.
+      Keyboard.dismiss();
       const isRejection =
         error instanceof InputLimitError || error instanceof NoCoordinatesError;
       setErrorMessage(

@@ -31,18 +31,21 @@ export function RenameSheet({claim, isVisible, onClose}: Props) {
       isVisible={isVisible}
       title={t('claim.rename')}
       onClose={onClose}
+      onHidden={rename.clearFailure}
       footer={
-        <Button
-          label={t('common.save')}
-          isDisabled={!isValidClaimName(name)}
-          isBusy={rename.isRunning}
-          onPress={rename.run}
-        />
+        <>
+          {rename.hasFailed && (
+            <Banner tone="danger" message={t('common.saveFailed')} />
+          )}
+          <Button
+            label={t('common.save')}
+            isDisabled={!isValidClaimName(name)}
+            isBusy={rename.isRunning}
+            onPress={rename.run}
+          />
+        </>
       }>
       <ClaimNameField wasSubmitted name={name} onChange={setTypedName} />
-      {rename.hasFailed && (
-        <Banner tone="danger" message={t('common.saveFailed')} />
-      )}
     </Sheet>
   );
 }

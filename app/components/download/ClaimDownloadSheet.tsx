@@ -55,7 +55,10 @@ export function ClaimDownloadSheet({
   );
 
   return (
-    <Sheet {...sheetProps} footer={actions}>
+    <Sheet
+      {...sheetProps}
+      footer={actions}
+      footerStep={`${summary.phase}:${download.step}`}>
       <AppText variant="heading" numberOfLines={2}>
         {claim.name}
       </AppText>

@@ -57,6 +57,7 @@ export function SaveSheet({
 
   function handleHidden() {
     setStep('form');
+    save.clearFailure();
     if (savedClaimId) {
       onSaved(savedClaimId);
       showToast('success', t('common.saved'));
@@ -67,13 +68,13 @@ export function SaveSheet({
     isVisible,
     onClose: closeUnlessBusy,
     onHidden: handleHidden,
+    footerStep: step,
   };
   const failure = save.hasFailed && (
     <Banner tone="danger" message={t('common.saveFailed')} />
   );
 
   if (step === 'confirmation') {
-    // The safe button takes the position of Save, so a double tap cannot confirm.
     const buttons = (
       <>
         {failure}
@@ -102,12 +103,15 @@ export function SaveSheet({
       {...sheetProps}
       title={t('review.save.title')}
       footer={
-        <Button
-          label={t(`review.save.submit.${kind}`)}
-          isDisabled={isBlocked}
-          isBusy={isBusy}
-          onPress={submitForm}
-        />
+        <>
+          {failure}
+          <Button
+            label={t(`review.save.submit.${kind}`)}
+            isDisabled={isBlocked}
+            isBusy={isBusy}
+            onPress={submitForm}
+          />
+        </>
       }>
       <SaveForm
         draft={draft}
@@ -124,7 +128,6 @@ export function SaveSheet({
           )}
         />
       )}
-      {failure}
     </Sheet>
   );
 }
