@@ -53,7 +53,8 @@ export function useLocation(isActive: boolean) {
         setState({fix, isStale: getRemainingFreshMs(fix) <= 0, failure: null}),
       failure =>
         setState(previous => ({
-          ...(failure === 'denied' ? INITIAL_STATE : previous),
+          fix: failure === 'denied' ? null : previous.fix,
+          isStale: true,
           failure,
         })),
     );

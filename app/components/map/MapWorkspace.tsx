@@ -37,7 +37,8 @@ export function MapWorkspace({size, claimToShow, onClaimShown}: Props) {
   const navigation = useNavigation();
   const {openSystemSettings} = useServices();
   const claims = useAppSelector(selectClaims);
-  const location = useLocation(useIsFocused());
+  const isFocused = useIsFocused();
+  const location = useLocation(isFocused);
   const {initialCamera, viewport, setViewport} = usePersistedViewport(
     claims,
     size,
@@ -110,22 +111,25 @@ export function MapWorkspace({size, claimToShow, onClaimShown}: Props) {
             onDownload={() => showPanel('download')}
           />
         )}
-        {camera.followMode !== 'off' && location.failure && (
-          <Banner
-            tone="warning"
-            message={t(`map.cannotFollow.${location.failure}`)}
-            actions={[
-              {label: t('common.openSettings'), onPress: openSystemSettings},
-            ]}
-          />
-        )}
+        {panel === 'none' &&
+          camera.followMode !== 'off' &&
+          location.failure && (
+            <Banner
+              tone="warning"
+              message={t(`map.cannotFollow.${location.failure}`)}
+              actions={[
+                {label: t('common.openSettings'), onPress: openSystemSettings},
+              ]}
+            />
+          )}
         {panel === 'ruler' && (
           <RulerPanel points={rulerPoints} onChange={setRulerPoints} />
         )}
       </View>
       {viewport && (
         <AreaDownloadSheet
-          isVisible={panel === 'download'}
+          // A visible modal consumes Android's back button, even from a hidden tab.
+          isVisible={panel === 'download' && isFocused}
           viewport={viewport}
           onClose={() => showPanel('none')}
         />
