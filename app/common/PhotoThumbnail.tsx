@@ -1,6 +1,7 @@
-import {Image, StyleSheet} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import type {SourcePhoto} from '../../src/capture/sourcePhoto';
 import {colors, radii} from '../styles/theme';
+import {Icon} from './Icon';
 import {usePhotoUri} from './usePhotoUri';
 
 export function PhotoThumbnail({
@@ -10,17 +11,28 @@ export function PhotoThumbnail({
   photo: SourcePhoto;
   size: number;
 }) {
-  const uri = usePhotoUri(photo);
+  const {uri, hasFailed, onError} = usePhotoUri(photo);
   return (
-    <Image
-      aria-hidden
-      source={uri ? {uri} : undefined}
-      resizeMethod="resize"
-      style={[styles.image, {width: size, height: size}]}
-    />
+    <View aria-hidden style={[styles.frame, {width: size, height: size}]}>
+      {uri && (
+        <Image
+          source={{uri}}
+          resizeMethod="resize"
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {hasFailed && <Icon name="image-outline" size={24} color="border" />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  image: {borderRadius: radii.small, backgroundColor: colors.fill},
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.small,
+    backgroundColor: colors.fill,
+  },
 });

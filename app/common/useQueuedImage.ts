@@ -1,17 +1,15 @@
 import pLimit from 'p-limit';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 /** Each task decodes a whole page, so running them in parallel could exhaust memory. */
 const runImageTask = pLimit(1);
 
 /**
- * Returns the URI that `createImage` resolves to; undefined meanwhile, and if
- * it rejects. `createImage` must be memoized. It is skipped after unmounting.
+ * `uri` is what `createImage` resolves to: undefined meanwhile, and after a
+ * failure. `createImage` must be memoized. It is skipped after unmounting.
  */
-export function useQueuedImage(
-  createImage: () => Promise<string>,
-): string | undefined {
-  const [result, setResult] = useState<{createImage: unknown; uri: string}>();
+export function useQueuedImage(createImage: () => Promise<string>) {
+  const [result, setResult] = useState<{createImage: unknown; uri?: string}>();
 
   useEffect(() => {
     let isCurrent = true;
@@ -19,11 +17,18 @@ export function useQueuedImage(
       if (isCurrent) {
         setResult({createImage, uri: await createImage()});
       }
-    }).catch(() => setResult(undefined));
+    }).catch(() => setResult({createImage}));
     return () => {
       isCurrent = false;
     };
   }, [createImage]);
 
-  return result?.createImage === createImage ? result.uri : undefined;
+  const onError = useCallback(() => setResult({createImage}), [createImage]);
+  const isSettled = result?.createImage === createImage;
+  return {
+    uri: isSettled ? result.uri : undefined,
+    hasFailed: isSettled && result.uri === undefined,
+    /** For the Image that shows `uri`. */
+    onError,
+  };
 }

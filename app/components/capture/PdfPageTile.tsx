@@ -20,7 +20,7 @@ interface Props {
 
 export function PdfPageTile({source, pageIndex, isSelected, onToggle}: Props) {
   const {t} = useTranslation();
-  const uri = useQueuedImage(
+  const {uri} = useQueuedImage(
     useCallback(
       async () => (await source.renderPage(pageIndex, THUMBNAIL_OPTIONS)).uri,
       [source, pageIndex],
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.hairline,
     borderRadius: radii.small,
+    backgroundColor: colors.fill,
   },
   selected: {borderColor: colors.accent},
 });

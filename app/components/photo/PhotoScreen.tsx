@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -27,8 +26,7 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
     rotationDeg: 0,
   };
   const {t} = useTranslation();
-  const uri = usePhotoUri(photo);
-  const [isMissing, setIsMissing] = useState(false);
+  const {uri, hasFailed, onError} = usePhotoUri(photo);
   const {size, onLayout} = useLayoutSize();
   const scale = size
     ? FIT_FRACTION *
@@ -43,10 +41,14 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
   };
 
   // Android's cloud backup restores claims without their photos.
-  if (isMissing) {
+  if (hasFailed) {
     return (
       <Screen title={t('review.photo.title')}>
-        <EmptyState icon="image-outline" title={t('review.photo.missing')} />
+        <EmptyState
+          icon="image-outline"
+          title={t('review.photo.missingTitle')}
+          message={t('review.photo.missingMessage')}
+        />
       </Screen>
     );
   }
@@ -66,7 +68,7 @@ export function PhotoScreen({route}: StackScreenProps<'Photo'>) {
                 rect={{left: 0, top: 0, width, height}}
                 region={region}
                 scale={scale}
-                onError={() => setIsMissing(true)}
+                onError={onError}
               />
             )}
             {rowRegion && <View style={[styles.outline, outlineSize]} />}

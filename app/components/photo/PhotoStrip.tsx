@@ -30,7 +30,10 @@ export const PhotoStrip = memo(function PhotoStripView({photo, region}: Props) {
       imageCropper.cropImage(await fileStore.getUri(photo.localPath), rect),
     [fileStore, imageCropper, photo.localPath, rect],
   );
-  const uri = useQueuedImage(cropPhoto);
+  const {uri, hasFailed} = useQueuedImage(cropPhoto);
+  if (hasFailed) {
+    return null;
+  }
 
   return (
     <Touchable

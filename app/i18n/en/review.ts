@@ -114,7 +114,9 @@ export const review = {
   },
   photo: {
     title: 'The paper',
-    missing: 'This photo is not on this phone',
+    missingTitle: 'This photo is not on this phone',
+    missingMessage:
+      'A backup can restore a claim without its photos. The corners are not affected.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
   },

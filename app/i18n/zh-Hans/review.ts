@@ -110,7 +110,8 @@ export const review: typeof english = {
   },
   photo: {
     title: '原件',
-    missing: '本机上没有这张照片',
+    missingTitle: '本机上没有这张照片',
+    missingMessage: '从备份恢复的矿权可能不含照片。拐点坐标不受影响。',
     zoomIn: '放大',
     zoomOut: '缩小',
   },
