@@ -14,6 +14,7 @@ import type {StackScreenProps} from '../../navigation/routes';
 import {useAppDispatch, useAppSelector} from '../../providers/storeHooks';
 import {layout} from '../../styles/layout';
 import {PageSources} from './PageSources';
+import {usePageImport} from './usePageImport';
 
 export function AddPageScreen({
   route,
@@ -26,23 +27,29 @@ export function AddPageScreen({
 
   function appendPages(photos: SourcePhoto[]) {
     dispatch(editDraft(draftId, addPages(photos)));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
-  /** The old draft is kept if it has other pages or typed rows. */
+  /** The old draft is kept if the user has returned to it, or it has other pages or typed rows. */
   function restartDraft(photos: SourcePhoto[]) {
-    navigation.popTo('Review', {
-      draftId: dispatch(createDraft(addPages(photos))),
-    });
+    const newDraftId = dispatch(createDraft(addPages(photos)));
+    if (!navigation.isFocused()) {
+      return;
+    }
+    navigation.popTo('Review', {draftId: newDraftId});
     if (draft?.pages.length === 1 && countManualRows(draft.table) === 0) {
       void dispatch(discardDraft(draftId));
     }
   }
 
+  const pageImport = usePageImport(isRetake ? restartDraft : appendPages);
+
   return (
     <Screen title={t(isRetake ? 'review.retake' : 'review.addPage')}>
       <ScrollView contentContainerStyle={layout.scrollContent}>
-        <PageSources onImport={isRetake ? restartDraft : appendPages} />
+        <PageSources pageImport={pageImport} />
       </ScrollView>
     </Screen>
   );

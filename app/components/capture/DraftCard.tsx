@@ -22,11 +22,12 @@ const STATUS_TONES = {
 
 interface Props {
   draft: Draft;
+  isDisabled: boolean;
   onOpen: () => void;
   onDelete: () => void;
 }
 
-export function DraftCard({draft, onOpen, onDelete}: Props) {
+export function DraftCard({draft, isDisabled, onOpen, onDelete}: Props) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const dispatch = useAppDispatch();
@@ -35,7 +36,7 @@ export function DraftCard({draft, onOpen, onDelete}: Props) {
 
   return (
     <Card testID="draft" style={styles.card}>
-      <Touchable onPress={onOpen} style={styles.summary}>
+      <Touchable disabled={isDisabled} onPress={onOpen} style={styles.summary}>
         {draft.pages.length > 0 && (
           <PhotoThumbnail photo={draft.pages[0]} size={48} />
         )}
@@ -63,6 +64,7 @@ export function DraftCard({draft, onOpen, onDelete}: Props) {
         icon="trash-outline"
         color="secondaryText"
         label={t('capture.drafts.delete')}
+        isDisabled={isDisabled}
         onPress={onDelete}
       />
     </Card>

@@ -1,16 +1,21 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectDrafts} from '../../../src/redux/draftsSlice';
+import type {Draft} from '../../../src/capture/draft';
 import {discardDraft} from '../../../src/redux/draftThunks';
 import {ConfirmSheet} from '../../common/ConfirmSheet';
 import {SectionHeading} from '../../common/Section';
-import {useAppDispatch, useAppSelector} from '../../providers/storeHooks';
+import {useAppDispatch} from '../../providers/storeHooks';
 import {DraftCard} from './DraftCard';
 
-export function DraftList({onOpen}: {onOpen: (draftId: string) => void}) {
+interface Props {
+  drafts: Draft[];
+  isDisabled: boolean;
+  onOpen: (draftId: string) => void;
+}
+
+export function DraftList({drafts, isDisabled, onOpen}: Props) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const drafts = useAppSelector(selectDrafts);
   const [draftIdToDelete, setDraftIdToDelete] = useState<string | null>(null);
 
   return (
@@ -22,6 +27,7 @@ export function DraftList({onOpen}: {onOpen: (draftId: string) => void}) {
         <DraftCard
           key={draft.id}
           draft={draft}
+          isDisabled={isDisabled}
           onOpen={() => onOpen(draft.id)}
           onDelete={() => setDraftIdToDelete(draft.id)}
         />

@@ -1,7 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {SourcePhoto} from '../../../src/capture/sourcePhoto';
 import {AppText} from '../../common/AppText';
 import {Banner} from '../../common/Banner';
 import {Button} from '../../common/Button';
@@ -11,22 +10,24 @@ import {useServices} from '../../providers/ServicesContext';
 import {spacing} from '../../styles/theme';
 import {PaperIllustration} from './PaperIllustration';
 import {PdfPageSheet} from './PdfPageSheet';
-import {usePageImport} from './usePageImport';
+import type {PageImport} from './usePageImport';
 
 interface Props extends PropsWithChildren {
-  onImport: (photos: SourcePhoto[]) => void;
+  pageImport: PageImport;
+  /** Omits the illustration, to leave room for what follows. */
+  isCompact?: boolean;
 }
 
 /** The camera, image and PDF controls. `children` are further rows of the list. */
-export function PageSources({onImport, children}: Props) {
+export function PageSources({pageImport, isCompact, children}: Props) {
   const {t} = useTranslation();
   const {openSystemSettings} = useServices();
-  const {isBusy, problem, longDocument, ...importer} = usePageImport(onImport);
+  const {isBusy, problem, longDocument} = pageImport;
 
   return (
     <>
       <Card style={styles.cameraCard}>
-        {!problem && <PaperIllustration />}
+        {!problem && !isCompact && <PaperIllustration />}
         <AppText variant="detail" color="secondaryText">
           {t('capture.tip')}
         </AppText>
@@ -50,7 +51,7 @@ export function PageSources({onImport, children}: Props) {
           icon="camera"
           label={t(isBusy ? 'capture.opening' : 'capture.takePhoto')}
           isBusy={isBusy}
-          onPress={importer.takePhoto}
+          onPress={pageImport.takePhoto}
         />
       </Card>
       <Card>
@@ -59,21 +60,21 @@ export function PageSources({onImport, children}: Props) {
           icon="image-outline"
           title={t('capture.pickImage')}
           isDisabled={isBusy}
-          onPress={importer.pickImage}
+          onPress={pageImport.pickImage}
         />
         <ListRow
           icon="document-text-outline"
           title={t('capture.pickPdf')}
           isDisabled={isBusy}
-          onPress={importer.pickPdf}
+          onPress={pageImport.pickPdf}
         />
         {children}
       </Card>
       {longDocument && (
         <PdfPageSheet
           source={longDocument}
-          onPick={importer.pickPages}
-          onClose={importer.closeLongDocument}
+          onPick={pageImport.pickPages}
+          onClose={pageImport.closeLongDocument}
         />
       )}
     </>

@@ -19,6 +19,7 @@ export function PdfPageSheet({source, onPick, onClose}: Props) {
   const [selection, setSelection] = useState(() =>
     Array<boolean>(source.pageCount).fill(false),
   );
+  const [outcome, setOutcome] = useState<'picked' | 'cancelled' | null>(null);
   const pageIndexes = [...selection.keys()].filter(index => selection[index]);
 
   function togglePage(pageIndex: number) {
@@ -31,9 +32,12 @@ export function PdfPageSheet({source, onPick, onClose}: Props) {
 
   return (
     <Sheet
-      isVisible
+      isVisible={outcome === null}
       title={t('capture.pdf.title')}
-      onClose={onClose}
+      onClose={() => setOutcome(current => current ?? 'cancelled')}
+      onHidden={() =>
+        outcome === 'picked' ? onPick(source, pageIndexes) : onClose()
+      }
       list={
         <FlatList
           data={selection}
@@ -55,7 +59,7 @@ export function PdfPageSheet({source, onPick, onClose}: Props) {
         <Button
           label={t('capture.pdf.read', {count: pageIndexes.length})}
           isDisabled={pageIndexes.length === 0}
-          onPress={() => onPick(source, pageIndexes)}
+          onPress={() => setOutcome('picked')}
         />
       }>
       <AppText variant="detail" color="secondaryText">

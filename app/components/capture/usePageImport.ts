@@ -14,6 +14,8 @@ const MAX_AUTOMATIC_PAGE_COUNT = 5;
 
 type ImportProblem = FileErrorCode | 'cameraDenied' | 'importFailed';
 
+export type PageImport = ReturnType<typeof usePageImport>;
+
 /** Picks a file, validates it, and passes its stored pages to `onImport`. */
 export function usePageImport(onImport: (photos: SourcePhoto[]) => void) {
   const services = useServices();

@@ -21,6 +21,7 @@ export const capture = {
     title: 'Choose the pages',
     hint: 'Pick the pages with the table, and any page that names the country, zone or datum.',
     page: 'Page {{number}}',
+    read_zero: 'Read the chosen pages',
     read_one: 'Read {{count}} page',
     read_other: 'Read {{count}} pages',
   },

@@ -22,6 +22,7 @@ export const capture: typeof english = {
     title: '选择页面',
     hint: '请选择有坐标表的页面，以及写有国家、带号或坐标系的页面。',
     page: '第 {{number}} 页',
+    read_zero: '识别所选页面',
     read_one: '识别 {{count}} 页',
     read_other: '识别 {{count}} 页',
   },
