@@ -34,11 +34,11 @@ export function DraftReview({draft, onSaved}: Props) {
     [draft.table, draft.choices, draft.kind],
   );
   const rowActions = useRowActions(draft);
-  const {selectedRowId, selectRow, lastDeletedRow} = rowActions;
+  const {selectedRowId, selectRow, lastDeletion} = rowActions;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setSheet(null);
   const sheetProps = {draft, derivation, onClose: closeSheet};
-  const {question} = derivation;
+  const needsZone = derivation.question === 'zone';
 
   useBackHandler(selectedRowId !== null, () => selectRow(null));
 
@@ -73,19 +73,21 @@ export function DraftReview({draft, onSaved}: Props) {
         }
       />
       <View style={styles.bottomBar}>
-        {lastDeletedRow && (
+        {lastDeletion && (
           <Banner
             tone="neutral"
-            message={t('review.row.deleted', {label: lastDeletedRow.label})}
+            message={t('review.row.deleted', {
+              label: lastDeletion.row.label || lastDeletion.index + 1,
+            })}
             actions={[
               {label: t('common.undo'), onPress: rowActions.undoDeletion},
             ]}
           />
         )}
         <Button
-          label={t(question ? `review.${question}.choose` : 'common.save')}
-          isDisabled={draft.table.rows.length === 0}
-          onPress={() => openSheet(question ?? 'save')}
+          label={t(needsZone ? 'review.zone.choose' : 'common.save')}
+          isDisabled={derivation.rows.length === 0}
+          onPress={() => openSheet(needsZone ? 'zone' : 'save')}
         />
       </View>
       <ZoneSheet {...sheetProps} isVisible={sheet === 'zone'} />

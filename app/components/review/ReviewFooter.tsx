@@ -23,8 +23,14 @@ export function ReviewFooter({draft, derivation, onAddRow, onPaste}: Props) {
   const isAwaitingRows =
     rowCount === 0 && draft.pages.some(page => page.readStatus === 'reading');
 
-  if (isAwaitingRows || derivation.question === 'parcel') {
+  const photos = draft.pages.length > 0 && (
+    <SourcePhotos photos={draft.pages} />
+  );
+  if (isAwaitingRows) {
     return null;
+  }
+  if (derivation.question === 'parcel') {
+    return photos;
   }
   return (
     <View style={layout.stack}>
@@ -61,7 +67,7 @@ export function ReviewFooter({draft, derivation, onAddRow, onPaste}: Props) {
           />
         )}
       </Card>
-      {draft.pages.length > 0 && <SourcePhotos photos={draft.pages} />}
+      {photos}
     </View>
   );
 }

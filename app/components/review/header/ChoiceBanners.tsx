@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../common/Banner';
+import {Card} from '../../../common/Card';
 import {formatParcelName, formatZoneName} from '../choiceNames';
+import {ParcelOptions} from '../ParcelOptions';
 import type {ReviewProps} from '../reviewProps';
 
 interface Props extends ReviewProps {
@@ -8,22 +10,25 @@ interface Props extends ReviewProps {
 }
 
 /** The open question, and the parcel and zone in use. */
-export function ChoiceBanners({
-  draft,
-  derivation: {question, parcels, zoneId},
-  onAsk,
-}: Props) {
+export function ChoiceBanners({draft, derivation, onAsk}: Props) {
   const {t} = useTranslation();
+  const {question, parcels, zoneId} = derivation;
   const {parcelIndex} = draft.choices;
   return (
     <>
-      {question && (
+      {question === 'parcel' && (
+        <>
+          <Banner tone="warning" message={t('review.parcel.question')} />
+          <Card>
+            <ParcelOptions draft={draft} derivation={derivation} />
+          </Card>
+        </>
+      )}
+      {question === 'zone' && (
         <Banner
           tone="warning"
-          message={t(`review.${question}.question`)}
-          actions={[
-            {label: t('review.choose'), onPress: () => onAsk(question)},
-          ]}
+          message={t('review.zone.question')}
+          actions={[{label: t('review.choose'), onPress: () => onAsk('zone')}]}
         />
       )}
       {parcelIndex !== undefined && parcelIndex < parcels.length && (

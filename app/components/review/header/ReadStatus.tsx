@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {findUnreadPage} from '../../../../src/capture/draft';
 import type {Draft} from '../../../../src/capture/draft';
 import {selectReaderName} from '../../../../src/redux/readPage';
@@ -14,8 +14,9 @@ import {Button} from '../../../common/Button';
 import {Card} from '../../../common/Card';
 import {PhotoThumbnail} from '../../../common/PhotoThumbnail';
 import {ProgressBar} from '../../../common/ProgressBar';
+import {Row} from '../../../common/Row';
 import {useAppDispatch, useAppSelector} from '../../../providers/storeHooks';
-import {spacing} from '../../../styles/theme';
+import {colors, spacing} from '../../../styles/theme';
 
 /** The progress of the first unread page, or why it is not being read. */
 export function ReadStatus({draft}: {draft: Draft}) {
@@ -69,8 +70,11 @@ export function ReadStatus({draft}: {draft: Draft}) {
       {draft.table.rows.length === 0 && (
         <PhotoThumbnail photo={page} size={220} />
       )}
-      <AppText variant="title">{t('review.reading.title')}</AppText>
-      <AppText variant="detail" color="secondaryText">
+      <Row>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <AppText variant="title">{t('review.reading.title')}</AppText>
+      </Row>
+      <AppText variant="detail" color="secondaryText" style={styles.detail}>
         {pagePrefix +
           t(usesServer ? 'review.reading.onServer' : 'review.reading.onDevice')}
       </AppText>
@@ -89,4 +93,5 @@ export function ReadStatus({draft}: {draft: Draft}) {
 
 const styles = StyleSheet.create({
   card: {alignItems: 'center', padding: spacing.lg},
+  detail: {textAlign: 'center'},
 });

@@ -16,7 +16,7 @@ export interface RowProps {
   row: CornerRow;
   index: number;
   warnings: Warning[];
-  onSelect: (rowId: string | null) => void;
+  onToggle: () => void;
 }
 
 /** `children` are the editing controls of the selected row. */
@@ -26,7 +26,7 @@ export function CornerDetails({
   index,
   corner,
   warnings,
-  onSelect,
+  onToggle,
   children,
 }: PropsWithChildren<RowProps & {corner: Corner}>) {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ export function CornerDetails({
       <Touchable
         aria-expanded={isExpanded}
         accessibilityHint={t('review.row.editHint')}
-        onPress={() => onSelect(isExpanded ? null : row.id)}
+        onPress={onToggle}
         style={styles.summary}>
         <CornerSummary
           row={row}

@@ -9,6 +9,7 @@ import {spacing} from '../../../styles/theme';
 import type {ReviewProps} from '../reviewProps';
 import {CornerCard} from './CornerCard';
 import {CornerDetails} from './CornerDetails';
+import {getRowKey} from './getRowKey';
 import {RowEditor} from './RowEditor';
 import type {RowActions} from './useRowActions';
 import {useScrollToRow} from './useScrollToRow';
@@ -32,7 +33,7 @@ export function CornerList({
   footer,
 }: Props) {
   const {rows, corners, warnings, interpretation} = derivation;
-  const {selectedRowId, selectRow, scrollRequest} = rowActions;
+  const {selectedRowId, selectRow, showRow, scrollRequest} = rowActions;
   const warningsByRowId = useMemo(
     () => groupBy(warnings, warning => warning.rowId),
     [warnings],
@@ -46,7 +47,7 @@ export function CornerList({
       row,
       index,
       warnings: warningsByRowId.get(row.id) ?? [],
-      onSelect: selectRow,
+      onToggle: () => (isSelected ? selectRow(null) : showRow(row.id)),
     };
     return (
       <CornerCard
@@ -74,7 +75,7 @@ export function CornerList({
       {...scrollProps}
       testID="corner-list"
       data={rows}
-      keyExtractor={row => row.id}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
       initialNumToRender={6}
       keyboardGap={KEYBOARD_GAP_PT}

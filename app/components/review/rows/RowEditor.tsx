@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';
 import {changeRow, reorderRows} from '../../../../src/capture/draftEdits';
-import {convertRow} from '../../../../src/coordinates';
+import {convertRow, isBlankRow} from '../../../../src/coordinates';
 import type {CornerRow, Interpretation} from '../../../../src/coordinates';
 import {Button} from '../../../common/Button';
 import {IconButton} from '../../../common/IconButton';
@@ -12,6 +12,7 @@ import {TextField} from '../../../common/TextField';
 import {useEditDraft} from '../useEditDraft';
 import {CornerDetails} from './CornerDetails';
 import type {RowProps} from './CornerDetails';
+import {getRowKey} from './getRowKey';
 import type {RowActions} from './useRowActions';
 import {ValueFields} from './ValueFields';
 
@@ -38,11 +39,17 @@ export function RowEditor({
   ...rowProps
 }: Props) {
   const {id, label, values} = rowProps.row;
+  const rowKey = getRowKey(rowProps.row);
   const {t} = useTranslation();
   const editDraft = useEditDraft(rowProps.draftId);
   const [text, setText] = useState<RowText>({label, values});
   const commitText = useDebouncedCallback(
-    (changes: RowText) => editDraft(changeRow(id, changes)),
+    (changes: RowText) =>
+      editDraft(draft =>
+        draft.table.rows.some(other => getRowKey(other) === rowKey)
+          ? changeRow(id, changes)(draft)
+          : {},
+      ),
     COMMIT_DELAY_MS,
   );
   const row = {...rowProps.row, ...text};
@@ -53,6 +60,10 @@ export function RowEditor({
   function changeText(changes: Partial<RowText>) {
     setText({...text, ...changes});
     commitText({...text, ...changes});
+    // A page that finishes reading replaces the rows that are still blank in the draft.
+    if (isBlankRow(rowProps.row)) {
+      commitText.flush();
+    }
   }
 
   const editNextRow = () =>
@@ -112,6 +123,6 @@ export function RowEditor({
 
 const styles = StyleSheet.create({
   label: {width: '49%'},
-  buttons: {gap: 0},
+  buttons: {justifyContent: 'flex-end', gap: 0},
   next: {marginLeft: 'auto'},
 });

@@ -53,7 +53,7 @@ export function useRowActions({id, table, choices}: Draft) {
   return {
     selectedRowId,
     scrollRequest,
-    lastDeletedRow: lastDeletion?.row,
+    lastDeletion,
     selectRow,
     showRow,
     addRow,
