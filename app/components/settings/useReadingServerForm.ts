@@ -15,7 +15,10 @@ export function useReadingServerForm(savedConfig: ReadingServerConfig) {
   const dispatch = useAppDispatch();
   const [values, setValues] = useState(savedConfig);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [testResult, setTestResult] = useState<ServerTestResult | null>(null);
+  const [lastTest, setLastTest] = useState<{
+    config: ReadingServerConfig;
+    result: ServerTestResult;
+  } | null>(null);
 
   const config = {
     isEnabled: values.isEnabled,
@@ -32,13 +35,12 @@ export function useReadingServerForm(savedConfig: ReadingServerConfig) {
 
   function changeValues(changes: Partial<ReadingServerConfig>) {
     setValues({...values, ...changes});
-    setTestResult(null);
   }
 
   const test = useAsyncAction(async () => {
-    setTestResult(null);
+    setLastTest(null);
     if (validateForm()) {
-      setTestResult(await testReadingServer(config));
+      setLastTest({config, result: await testReadingServer(config)});
     }
   });
 
@@ -61,7 +63,11 @@ export function useReadingServerForm(savedConfig: ReadingServerConfig) {
       showsErrors && config.model === ''
         ? t('settings.reader.modelMissing')
         : undefined,
-    testResult,
+    // The fields can change while a test is running.
+    testResult:
+      lastTest && shallowEqual(lastTest.config, config)
+        ? lastTest.result
+        : null,
     test,
     save,
   };
