@@ -33,7 +33,7 @@ export function DraftReview({draft, onSaved}: Props) {
     () => deriveCorners(draft.table, draft.choices, draft.kind),
     [draft.table, draft.choices, draft.kind],
   );
-  const rowActions = useRowActions(draft);
+  const rowActions = useRowActions(draft, derivation.rows);
   const {selectedRowId, selectRow, lastDeletion} = rowActions;
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setSheet(null);
@@ -59,7 +59,7 @@ export function DraftReview({draft, onSaved}: Props) {
             draft={draft}
             derivation={derivation}
             selectedRowId={selectedRowId}
-            onShowRow={rowActions.showRow}
+            onShowRow={rowActions.jumpToRow}
             onAsk={openSheet}
           />
         }

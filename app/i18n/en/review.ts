@@ -9,6 +9,7 @@ export const review = {
   choose: 'Choose',
   change: 'Change',
   show: 'Show',
+  showSkippedRows: 'Show the {{rowCount, number}} earlier rows',
   putInOrder: 'Put in order',
   atSea: 'At sea',
   noPoints: 'No points on the map yet',
@@ -80,6 +81,7 @@ export const review = {
     choose: 'Choose a parcel',
     unnamed: 'Parcel {{number}}',
     current: '{{name}}, one of {{total}} parcels on the paper',
+    saved: 'Saved. The next parcel is in Capture.',
   },
   formats: {
     dms: 'DMS',

@@ -11,6 +11,7 @@ export const review: typeof english = {
   choose: '选择',
   change: '更改',
   show: '查看',
+  showSkippedRows: '显示前面的 {{rowCount, number}} 行',
   putInOrder: '自动排序',
   atSea: '海上',
   noPoints: '地图上还没有点',
@@ -76,6 +77,7 @@ export const review: typeof english = {
     choose: '选择区块',
     unnamed: '区块 {{number}}',
     current: '{{name}}（文件中共 {{total}} 个区块）',
+    saved: '已保存。下一个区块在“拍摄”页。',
   },
   formats: {
     dms: '度分秒',

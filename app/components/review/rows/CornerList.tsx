@@ -1,9 +1,11 @@
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ListRenderItemInfo} from 'react-native';
 import type {CornerRow} from '../../../../src/coordinates';
 import {groupBy} from '../../../../src/util/collections';
+import {Button} from '../../../common/Button';
 import {KeyboardAwareList} from '../../../common/KeyboardAwareList';
 import {spacing} from '../../../styles/theme';
 import type {ReviewProps} from '../reviewProps';
@@ -32,8 +34,11 @@ export function CornerList({
   header,
   footer,
 }: Props) {
-  const {rows, corners, warnings, interpretation} = derivation;
-  const {selectedRowId, selectRow, showRow, scrollRequest} = rowActions;
+  const {t} = useTranslation();
+  const {corners, warnings, interpretation} = derivation;
+  const {selectedRowId, selectRow, showRow, scrollRequest, skippedRowCount} =
+    rowActions;
+  const rows = derivation.rows.slice(skippedRowCount);
   const warningsByRowId = useMemo(
     () => groupBy(warnings, warning => warning.rowId),
     [warnings],
@@ -45,7 +50,7 @@ export function CornerList({
     const rowProps = {
       draftId: draft.id,
       row,
-      index,
+      index: skippedRowCount + index,
       warnings: warningsByRowId.get(row.id) ?? [],
       onToggle: () => (isSelected ? selectRow(null) : showRow(row.id)),
     };
@@ -64,7 +69,7 @@ export function CornerList({
             rowActions={rowActions}
           />
         ) : (
-          <CornerDetails {...rowProps} corner={corners[index]} />
+          <CornerDetails {...rowProps} corner={corners[rowProps.index]} />
         )}
       </CornerCard>
     );
@@ -72,6 +77,8 @@ export function CornerList({
 
   return (
     <KeyboardAwareList
+      // Discards the measured offsets, which are wrong once the first row changes.
+      key={skippedRowCount}
       {...scrollProps}
       testID="corner-list"
       data={rows}
@@ -83,9 +90,22 @@ export function CornerList({
         selectedRowId === null ? undefined : SCROLL_ANCHOR
       }
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {skippedRowCount > 0 && (
+            <Button
+              variant="text"
+              icon="chevron-up"
+              label={t('review.showSkippedRows', {rowCount: skippedRowCount})}
+              onPress={rowActions.showAllRows}
+              style={styles.spaced}
+            />
+          )}
+        </>
+      }
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
+      ListFooterComponentStyle={styles.spaced}
     />
   );
 }
@@ -93,5 +113,5 @@ export function CornerList({
 // Rows have margins, because a virtualized list does not measure `gap`.
 const styles = StyleSheet.create({
   content: {padding: spacing.md},
-  footer: {marginTop: spacing.sm},
+  spaced: {marginTop: spacing.sm},
 });

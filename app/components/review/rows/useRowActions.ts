@@ -5,10 +5,14 @@ import {createEmptyRow, isBlankRow} from '../../../../src/coordinates';
 import type {CornerRow} from '../../../../src/coordinates';
 import {useEditDraft} from '../useEditDraft';
 
+/** The list measures every row on its way, which takes seconds for hundreds of them. */
+const MAX_SCROLLED_ROW_COUNT = 50;
+const CONTEXT_ROW_COUNT = 3;
+
 export type RowActions = ReturnType<typeof useRowActions>;
 
-/** Row selection, insertion, and deletion with undo. */
-export function useRowActions({id, table, choices}: Draft) {
+/** Row selection, insertion, and deletion with undo. `rows` are those of the chosen parcel. */
+export function useRowActions({id, table, choices}: Draft, rows: CornerRow[]) {
   const editDraft = useEditDraft(id);
   const [selectedRowId, selectRow] = useState(() =>
     table.rows.length === 1 && isBlankRow(table.rows[0])
@@ -21,11 +25,24 @@ export function useRowActions({id, table, choices}: Draft) {
   const [deletions, setDeletions] = useState<{row: CornerRow; index: number}[]>(
     [],
   );
+  const [skippedRowCount, setSkippedRowCount] = useState(0);
+  if (skippedRowCount > 0 && skippedRowCount >= rows.length) {
+    setSkippedRowCount(0);
+  }
   const lastDeletion = deletions.at(-1);
 
   function showRow(rowId: string) {
     selectRow(rowId);
     setScrollRequest({rowId});
+  }
+
+  /** Starts the list just above a row that is too far down to scroll to. */
+  function jumpToRow(rowId: string) {
+    const index = rows.findIndex(row => row.id === rowId);
+    setSkippedRowCount(
+      index > MAX_SCROLLED_ROW_COUNT ? index - CONTEXT_ROW_COUNT : 0,
+    );
+    showRow(rowId);
   }
 
   function addRow() {
@@ -54,8 +71,11 @@ export function useRowActions({id, table, choices}: Draft) {
     selectedRowId,
     scrollRequest,
     lastDeletion,
+    skippedRowCount,
     selectRow,
     showRow,
+    jumpToRow,
+    showAllRows: () => setSkippedRowCount(0),
     addRow,
     deleteRow,
     undoDeletion,

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {resolveDraftKind} from '../../../../src/capture/draftConversion';
 import {getMinPointCount} from '../../../../src/claims/claim';
+import {selectDraft} from '../../../../src/redux/draftsSlice';
 import {saveDraft} from '../../../../src/redux/draftThunks';
 import {Banner} from '../../../common/Banner';
 import {Button} from '../../../common/Button';
@@ -9,7 +10,7 @@ import {isValidClaimName} from '../../../common/ClaimNameField';
 import {Sheet} from '../../../common/Sheet';
 import {showToast} from '../../../common/toast';
 import {useAsyncAction} from '../../../common/useAsyncAction';
-import {useAppDispatch} from '../../../providers/storeHooks';
+import {useAppDispatch, useAppSelector} from '../../../providers/storeHooks';
 import type {ReviewSheetProps} from '../reviewProps';
 import {SaveForm} from './SaveForm';
 import {useSaveWarnings} from './useSaveWarnings';
@@ -37,6 +38,10 @@ export function SaveSheet({
     setSavedClaimId(claim.id);
     onClose();
   });
+  // Saving keeps the draft only if the paper has another parcel.
+  const isDraftKept = useAppSelector(
+    state => selectDraft(state, draft.id) !== undefined,
+  );
   const isBusy = save.isRunning || savedClaimId !== null;
 
   function submitForm() {
@@ -60,7 +65,10 @@ export function SaveSheet({
     save.clearFailure();
     if (savedClaimId) {
       onSaved(savedClaimId);
-      showToast('success', t('common.saved'));
+      showToast(
+        'success',
+        t(isDraftKept ? 'review.parcel.saved' : 'common.saved'),
+      );
     }
   }
 
