@@ -42,13 +42,18 @@ const LINES: [FeatureRole, color: string, opacity: number][] = [
 ];
 
 const CIRCLES: [FeatureRole, color: string, radius: number][] = [
-  ['corner', colors.accent, 3],
   ['marker', colors.accent, 6],
   ['doubtful', colors.doubt, 6],
   ['selected', colors.primary, 8],
   ['rulerPoint', colors.text, 5],
   ['stalePosition', colors.border, 7],
   ['position', colors.mapPosition, 7],
+];
+
+/** The white edge is a layer of its own: strokes would paint a dense boundary white. */
+const CORNER_CIRCLES: [part: string, color: string, radius: number][] = [
+  ['edge', colors.surface, 4],
+  ['center', colors.accent, 3],
 ];
 
 function buildOverlayLayers(source: string): OverlayLayer[] {
@@ -69,6 +74,11 @@ function buildOverlayLayers(source: string): OverlayLayer[] {
         'line-width': 2.5,
         'line-blur': 0.5,
       },
+    })),
+    ...CORNER_CIRCLES.map(([part, color, radius]) => ({
+      ...defineLayer('circle', 'corner'),
+      id: `${source}-corner-${part}`,
+      paint: {'circle-color': color, 'circle-radius': radius},
     })),
     ...CIRCLES.map(([role, color, radius]) => ({
       ...defineLayer('circle', role),
