@@ -55,6 +55,11 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   tabHeader: {paddingLeft: spacing.lg},
-  title: {flex: 1, marginVertical: spacing.xs},
+  title: {
+    flex: 1,
+    minWidth: 0,
+    marginVertical: spacing.xs,
+    marginRight: spacing.md,
+  },
   body: {flex: 1, backgroundColor: colors.canvas},
 });

@@ -80,7 +80,7 @@ export const download = {
     denied:
       'The way there cannot be downloaded, because Cornerpost is not allowed to use your location.',
     unavailable:
-      'The way there cannot be downloaded, because the phone’s location is off.',
+      'The way there cannot be downloaded, because the phone’s location is off. Turn it on to continue.',
     coarse:
       'Your position is too rough to start from. Allow precise location, or wait under open sky.',
     allow: 'Allow location',

@@ -5,7 +5,7 @@ export const map: typeof english = {
   download: '下载此区域',
   followUser: '跟随我的位置',
   fixedTrack: '锁定行进方向',
-  noConnection: '没有网络，仅显示已保存的地图',
+  noConnection: '无网络，仅显示离线地图',
   northUp: '恢复正北朝上',
   gps: {
     searching: '正在定位…',
