@@ -158,6 +158,19 @@ describe('applyInkEvidence', () => {
     expect(joinGlyphs(applyShapes([DASH, DIGIT], ['', '4']).glyphs)).toBe('-4');
   });
 
+  test.each([
+    [[0, 24, 40, 64, 80], '3 47 35'],
+    [[0, 20, 40, 60, 80], '34735'],
+  ])('reads digits at the offsets %j as "%s"', (offsets, expectedText) => {
+    const blobs = offsets.map(left => ({...DIGIT, left, right: left + 12}));
+    const {glyphs} = applyInkEvidence(
+      {blobs, band: {top: 0, bottom: 20}} as Segment,
+      decodeGreedily(createFrames(...'34735')),
+      glyph => offsets[glyph.frameIndex] + 6,
+    );
+    expect(joinGlyphs(glyphs)).toBe(expectedText);
+  });
+
   test('reports a digit-sized blob that gave no character', () => {
     expect(applyShapes([DIGIT, DIGIT], ['1', '']).hasUnreadInk).toBe(true);
   });

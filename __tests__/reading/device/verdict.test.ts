@@ -81,3 +81,10 @@ test('ignores disagreement about the words of prose', () => {
   );
   expect(judgeReadings(readings, {}).isDoubtful).toBe(false);
 });
+
+test('two readings agree if only the space between two decimals differs', () => {
+  const readings = ['-8.435853, 33.311293', '-8.435853,33.311293'].map(text =>
+    createReading(text),
+  );
+  expect(judgeReadings(readings, {}).isDoubtful).toBe(false);
+});

@@ -10,7 +10,7 @@ import type {Cell} from './table/cell';
 const MIN_PROSE_WIDTH = 15;
 /** Anything that may be part of a corner, even with its marks lost. */
 const POSSIBLE_COORDINATE_PATTERN =
-  /\d[°'"*]|\d{5}|\d{3}[., ]\d{3}|\d[.,]\d{3}|\d \d\d? \d/;
+  /\d[°'"*]|\d{5}|\d{3}[., ]\d{3}|\d[.,]\d{3}|\d \d\d? \d|\d ?(?:deg|gra[du]|derajat|度)/i;
 /** Kept on each side of the digits, in digit heights, for a digit read as a letter. */
 const EXCERPT_MARGIN = 3;
 

@@ -2,7 +2,7 @@ import {BLANK} from './frames';
 import type {Candidate, Frame} from './frames';
 
 const DIGIT_IN_WORD_PATTERN =
-  /(?<=[a-z]{2})\d(?=[a-z])|(?<![\d.,])\d(?=[a-z]{3})/g;
+  /(?<=[a-z]{2})\d(?=[a-z])|(?<![\d.,])\d(?=[a-z]{3})|(?<![\d.,])0(?=[A-Z]{4})/g;
 const MIN_LETTER_PROBABILITY = 0.01;
 
 /** A decoded character, at the frame where it is most probable. */

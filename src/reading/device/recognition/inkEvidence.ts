@@ -5,17 +5,13 @@ import type {Span} from '../layout/textBox';
 import {restoreAngleMarks} from './angleMarks';
 import {joinGlyphs} from './greedyDecoder';
 import type {Glyph} from './greedyDecoder';
+import {restoreSpaces} from './spaces';
 
 /** A blob, and the glyphs that the recognizer placed nearest to it. */
 export interface LabeledBlob extends InkBlob {
   glyphs: Glyph[];
 }
 
-/** Wider, in band heights, than the gap between any two adjacent digits. */
-const MIN_SPACE_WIDTH = 0.75;
-/** A narrower gap is a space if the recognizer gave that some probability. */
-const MIN_SUSPECTED_SPACE_WIDTH = 0.3;
-const MIN_SPACE_PROBABILITY = 0.05;
 /** Narrower than a digit 1, in band heights. */
 const MIN_DIGIT_WIDTH = 0.15;
 /** The usual limit, in band heights, of the gap between two adjacent digits. */
@@ -53,26 +49,6 @@ function restoreMinus([first, second]: LabeledBlob[]): void {
   ) {
     first.glyphs = [{...digit, char: '-'}];
   }
-}
-
-function restoreSpaces(blobs: LabeledBlob[], bandHeight: number): void {
-  blobs.slice(1).forEach((next, index) => {
-    const {glyphs, right, kind} = blobs[index];
-    const last = glyphs.at(-1);
-    const minWidth =
-      next.glyphs[0]?.spaceProbability >= MIN_SPACE_PROBABILITY
-        ? MIN_SUSPECTED_SPACE_WIDTH
-        : MIN_SPACE_WIDTH;
-    if (
-      last &&
-      last.char !== ' ' &&
-      kind !== 'dot' &&
-      next.kind !== 'dot' &&
-      next.left - right > minWidth * bandHeight
-    ) {
-      glyphs.push({...last, char: ' '});
-    }
-  });
 }
 
 /** True for a digit-sized blob that gave no character, in or beside a number. */

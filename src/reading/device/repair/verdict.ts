@@ -32,10 +32,15 @@ const MIN_CONFIDENCES = [SINGLE_READING_CONFIDENCE, 0.93, 0.85];
 /** With no column to check it against, such a number is always read twice. */
 const COORDINATE_PATTERN = /\d°|\d{6}|(?<![\d.])\d+[.,]\d{4}/;
 
+/** Separates two decimals, whether or not the space after it was read. */
+const PAIR_COMMA_PATTERN = /(?<=\.\d{4,9}),(?=\d+\.\d{4})/g;
+
 /** Returns the characters that decide a cell's value, without spelling variants. */
 export function getValueKey(text: string): string {
   const parts =
-    text.match(/-?\d(?:[.,]?\d)*|(?<![a-z])[a-z]{1,2}(?![a-z])/gi) ?? [];
+    text
+      .replace(PAIR_COMMA_PATTERN, ' ')
+      .match(/-?\d(?:[.,]?\d)*|(?<![a-z])[a-z]{1,2}(?![a-z])/gi) ?? [];
   const isProse = /[a-z]{3}/i.test(text);
   return parts
     .filter(part => !isProse || /\d/.test(part))
