@@ -60,6 +60,13 @@ describe('numbering that starts late', () => {
     ]);
   });
 
+  test('is noticed from the one label that was read', () => {
+    const text = formatRows('{lat}\t{lng}').replace('5.2100', '4\t5.2100');
+    expect(deriveText(text).warnings).toMatchObject([
+      {kind: 'gap', missingLabel: '1'},
+    ]);
+  });
+
   test('is accepted where the stated area matches', () => {
     expectCleanSquare(deriveText(`Area: 123 ha\n${LATER_PAGE}`));
   });

@@ -87,3 +87,16 @@ test('flags a split row in which a height stands in for lost seconds', () => {
   );
   expect(warnings).toMatchObject([{kind: 'doubt', rowLabel: '2'}]);
 });
+
+test.each([
+  ['UTM 2IN', '21N'],
+  ['zone 2ON', '20N'],
+])('reads the misread zone "%s" as %s', (text, expectedZoneId) => {
+  expect(derivePhoto(`${text}\nE 693406 N 562368`).zoneId).toBe(expectedZoneId);
+});
+
+test('takes X= and Y= beside the values for headings', () => {
+  expect(
+    derivePhoto('Suriname, UTM 21N\nA: X=693406; Y=562368').warnings,
+  ).toEqual([]);
+});

@@ -248,6 +248,7 @@ describe('damaged rows', () => {
     '4\t5.2100\t',
     '4\t?\t?',
     '4\tillegible\tillegible',
+    '4 hidden by the stamp',
     '4\tcommon with beacon C of the adjoining licence',
     '4\t5.2100\t-55.2O00',
     '4',

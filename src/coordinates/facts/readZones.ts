@@ -102,10 +102,18 @@ function readEpsgZones(text: string): PrintedZone[] {
     : [];
 }
 
+/** Rewrites `21N UTM` as `UTM 21N`, and restores the digit in `UTM 2IN` and `UTM 2ON`. */
+function normalizeZonePhrases(text: string): string {
+  return text
+    .replace(/\b(\d\d[C-X]) UTM\b/g, 'UTM $1')
+    .replace(/(?<=(?:utm|zon[ae]) ?[1-5])[il](?= ?[ns]\b)/gi, '1')
+    .replace(/(?<=(?:utm|zon[ae]) ?[1-6])o(?= ?[ns]\b)/gi, '0');
+}
+
 /** Reads the UTM zones that a line names. `text` keeps its case and has no accents. */
 export function readZones(text: string): PrintedZone[] {
   return [
-    ...readNamedZones(text.replace(/\b(\d\d[C-X]) UTM\b/g, 'UTM $1')),
+    ...readNamedZones(normalizeZonePhrases(text)),
     ...readCentralMeridianZones(text),
     ...readEpsgZones(text),
   ];

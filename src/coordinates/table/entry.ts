@@ -55,7 +55,12 @@ function readLayout([first, second]: PlacedValue[], unit: Unit): Layout {
   }
   const isVariable =
     first.source.line.tokens[first.value.start].axisWord?.kind === 'variable';
-  return {...headingLayout, firstAxis, isOrderAssumed: isVariable || undefined};
+  return {
+    ...headingLayout,
+    ...(unit === 'metres' && {unit}),
+    firstAxis,
+    isOrderAssumed: isVariable || undefined,
+  };
 }
 
 function readRawText([first, second]: PlacedValue[]): string {

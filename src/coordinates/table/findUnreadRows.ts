@@ -28,6 +28,14 @@ function hasRowContent(
   );
 }
 
+/** Tells the clause "5." from the row "5". */
+function hasPunctuatedLabel({line: {tokens}}: ScannedLine): boolean {
+  const labelEnd = readLeadingLabel(tokens, 0)?.end ?? 0;
+  return tokens
+    .slice(labelEnd - 1, labelEnd + 1)
+    .some(({type, gap}) => type === 'symbol' && gap === 'none');
+}
+
 /** Compares a line with no position to the adjacent row, `step` lines before it. */
 function resemblesRow(
   source: ScannedLine,
@@ -43,14 +51,13 @@ function resemblesRow(
   const hasContent = hasRowContent(tokens, model);
   if (isNextLabel(upperLabel, lowerLabel)) {
     const continuesTable =
-      (cells.length > 1 || !hasText(tokens)) && !lower.followsBlankLine;
-    // A numbered clause starts with "5." where a row starts with "5".
-    const hasLabelCell =
-      cells[0].text === (step === 1 ? lowerLabel : upperLabel);
-    return isProse
-      ? (continuesTable && hasLabelCell) ||
-          (hasContent && tokens.some(token => token.text === '°'))
-      : hasContent || continuesTable;
+      !lower.followsBlankLine &&
+      (hasPunctuatedLabel(source) === hasPunctuatedLabel(neighbor) ||
+        (!isProse && (cells.length > 1 || !hasText(tokens))));
+    return (
+      continuesTable ||
+      (hasContent && (!isProse || tokens.some(token => token.text === '°')))
+    );
   }
   const hasSameCells =
     cells.length > 1 && cells.length === model.line.cells.length;

@@ -1,4 +1,5 @@
 import {groupBy} from '../../util/collections';
+import {listAdjacentPairs} from '../../util/statistics';
 import {isBlankRow} from '../convert/parseRow';
 import type {Warning} from '../derivationTypes';
 import type {PrintedTable} from '../readTable';
@@ -48,16 +49,21 @@ function checkStep(previous: NumberedRow, current: NumberedRow): Warning[] {
     : [];
 }
 
-/** A list that starts at 2 has lost a row, and one that starts at 5 a page. */
+/**
+ * A list that starts at 2 has lost a row, and one that starts at 5 a page. Rows
+ * before `first`, whose labels were not read, account for one number each.
+ */
 function checkStart(first: NumberedRow, mayStartLate: boolean): Warning[] {
   const {row, index, ordinal, formatOrdinal} = first;
+  const startOrdinal = ordinal - index;
   const mayBeHeight = row.rawText.endsWith(` ${row.label}`);
   const startsLate =
-    ordinal > 2 &&
-    ordinal <= MAX_LATE_START &&
+    startOrdinal > 2 &&
+    startOrdinal <= MAX_LATE_START &&
     !WAYPOINT_PATTERN.test(row.label) &&
     !mayBeHeight;
-  return index === 0 && (ordinal === 2 || (startsLate && !mayStartLate))
+  return (startOrdinal === 2 || (startsLate && !mayStartLate)) &&
+    !isBlankRow(row)
     ? [
         {
           kind: 'gap',
@@ -76,22 +82,25 @@ export function findNumberingWarnings({
   if (rows.length < 2) {
     return [];
   }
-  // Parcels may be numbered through, and a stated area shows a lost page by itself.
-  const mayStartLate = options.length > 0 || facts.areas.length > 0;
   const numberedRows = parseLabels(rows.map(row => row.label)).flatMap(
     (label, index) => (label ? [{row: rows[index], index, ...label}] : []),
   );
+  const labelledRows = rows.filter(row => row.label !== '');
+  // Parcels may be numbered through, and a stated area shows a lost page by itself.
+  const mayStartLate =
+    options.length > 0 || facts.areas.length > 0 || labelledRows.length === 1;
   return [...groupBy(numberedRows, ({series}) => series).values()]
     .map(series => series.sort((a, b) => a.ordinal - b.ordinal))
-    .filter(series => series.length > 1 && isSequence(series))
-    .flatMap(series =>
-      series.flatMap((current, index) => {
-        if (isBlankRow(current.row)) {
-          return [];
-        }
-        return index === 0
-          ? checkStart(current, mayStartLate)
-          : checkStep(series[index - 1], current);
-      }),
-    );
+    .filter(
+      series =>
+        (series.length > 1 || labelledRows.length === 1) && isSequence(series),
+    )
+    .flatMap(series => [
+      ...(series[0].row === labelledRows[0]
+        ? checkStart(series[0], mayStartLate)
+        : []),
+      ...listAdjacentPairs(series)
+        .filter(([, current]) => !isBlankRow(current.row))
+        .flatMap(([previous, current]) => checkStep(previous, current)),
+    ]);
 }
