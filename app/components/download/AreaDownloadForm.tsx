@@ -8,6 +8,7 @@ import {summarizePacks} from '../../../src/tiles/packSummary';
 import {isSameArea, planAreaPack} from '../../../src/tiles/planPacks';
 import {Banner} from '../../common/Banner';
 import {Button} from '../../common/Button';
+import {DoubleTapGuard} from '../../common/DoubleTapGuard';
 import {useAsyncAction} from '../../common/useAsyncAction';
 import {useAppDispatch, useAppSelector} from '../../providers/storeHooks';
 import {layout} from '../../styles/layout';
@@ -39,7 +40,9 @@ export function AreaDownloadForm({viewport, providerMaxZoom}: Props) {
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={layout.stack}>
-        <AreaSelection viewport={viewport} plan={plan} />
+        {summary.phase !== 'failed' && (
+          <AreaSelection viewport={viewport} plan={plan} />
+        )}
         <DownloadStatus summary={summary} repair={repair} />
         {summary.phase === 'complete' && (
           <Banner
@@ -65,15 +68,17 @@ export function AreaDownloadForm({viewport, providerMaxZoom}: Props) {
           <Banner tone="danger" message={t('download.startFailed')} />
         )}
       </ScrollView>
-      {isUnfinished && <PackActions packs={packs} />}
-      {summary.phase === 'idle' && (
-        <Button
-          label={t('download.start')}
-          isDisabled={isTooLarge || !isOnline}
-          isBusy={start.isRunning}
-          onPress={start.run}
-        />
-      )}
+      <DoubleTapGuard step={summary.phase}>
+        {isUnfinished && <PackActions packs={packs} />}
+        {summary.phase === 'idle' && (
+          <Button
+            label={t('download.start')}
+            isDisabled={isTooLarge || !isOnline}
+            isBusy={start.isRunning}
+            onPress={start.run}
+          />
+        )}
+      </DoubleTapGuard>
     </>
   );
 }
