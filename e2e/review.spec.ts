@@ -217,6 +217,17 @@ test.describe('warnings and questions', () => {
     ).toBeInViewport();
   });
 
+  test('a list that was split wrongly saves as one boundary', async ({
+    page,
+  }) => {
+    await pasteTable(page, buildTable(A, B, C, D).toSpliced(4, 0, 'Part II'));
+
+    await page.getByRole('button', {name: 'It is all one boundary'}).click();
+    await submitSaveForm(page, 'Sara Kreek');
+
+    await expectPositions(page.getByTestId('vertex-position'), [A, B, C, D]);
+  });
+
   test('two parcels are never merged', async ({page}) => {
     const shifted = [A, B, C].map(([lat, lng]) => [
       Number((lat + 0.1).toFixed(2)),

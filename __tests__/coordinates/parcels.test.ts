@@ -55,6 +55,24 @@ describe('two parcels', () => {
     );
   });
 
+  test('form one boundary if the user says so', () => {
+    const text = [
+      HEADING,
+      ...SQUARE_ROWS.slice(0, 3),
+      'Block B',
+      SQUARE_ROWS[3],
+    ].join('\n');
+    expect(deriveText(text).question).toBe('parcel');
+    expectCleanSquare(deriveText(text, {isOneBoundary: true}));
+  });
+
+  test('keep the warning of a further page when joined', () => {
+    const text = `${SQUARE_TABLE.replace('\n4', '\nBlock B\n4')}\nContinued overleaf`;
+    expect(deriveText(text, {isOneBoundary: true}).warnings).toEqual([
+      {kind: 'incomplete'},
+    ]);
+  });
+
   test('are each checked against their own area', () => {
     expect(deriveText(TITLED, {parcelIndex: 1}).warnings).toMatchObject([
       {kind: 'area', statedAreaM2: 5e6},

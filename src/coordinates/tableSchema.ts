@@ -126,6 +126,8 @@ export const userChoicesSchema = z.object({
   /** The `id` of a ZoneOption: '21N', '19S' (hemispheres) or 'suriname-tm'. */
   zoneId: z.string().optional(),
   parcelIndex: z.int().optional(),
+  /** True if the user says that the parcels are one boundary. Excludes `parcelIndex`. */
+  isOneBoundary: z.boolean().optional(),
   revertedFixes: z.array(fixKindSchema),
   isManuallySwapped: z.boolean(),
 });

@@ -77,10 +77,13 @@ export const review = {
     surinameTm: 'Suriname TM (national grid)',
   },
   parcel: {
-    question: 'This paper holds more than one parcel. Choose the one to save.',
+    question:
+      'This paper seems to hold more than one parcel. Choose the one to save.',
     choose: 'Choose a parcel',
     unnamed: 'Parcel {{number}}',
     current: '{{name}}, one of {{total}} parcels on the paper',
+    oneBoundary: 'It is all one boundary',
+    joined: '{{total}} lists are joined into one boundary',
     saved: 'Saved. The next parcel is in Capture.',
   },
   formats: {

@@ -73,10 +73,12 @@ export const review: typeof english = {
     surinameTm: '苏里南 TM（国家坐标网）',
   },
   parcel: {
-    question: '这份文件包含多个区块。请选择要保存的一个。',
+    question: '这份文件似乎包含多个区块。请选择要保存的一个。',
     choose: '选择区块',
     unnamed: '区块 {{number}}',
     current: '{{name}}（文件中共 {{total}} 个区块）',
+    oneBoundary: '全部属于同一条边界',
+    joined: '已将 {{total}} 组拐点连成一条边界',
     saved: '已保存。下一个区块在“拍摄”页。',
   },
   formats: {

@@ -1,4 +1,5 @@
 import {groupBy} from '../../util/collections';
+import {computeSum} from '../../util/statistics';
 import type {ParcelOption} from '../derivationTypes';
 import type {
   CornerRow,
@@ -33,7 +34,7 @@ function getStatement<Key extends keyof Statements>(
 
 export function selectParcel(
   {rows, facts}: CornerTable,
-  {parcelIndex}: UserChoices,
+  {parcelIndex, isOneBoundary}: UserChoices,
 ): ParcelSelection {
   if (facts.parcels.length < 2) {
     return {rows, facts, options: [], isChoicePending: false};
@@ -43,6 +44,19 @@ export function selectParcel(
     name,
     cornerCount: rowsByParcel.get(index)?.length ?? 0,
   }));
+  if (isOneBoundary) {
+    const earlierRowCount = computeSum(
+      options.slice(0, -1).map(option => option.cornerCount),
+    );
+    const minCornerCount =
+      facts.minCornerCount && facts.minCornerCount + earlierRowCount;
+    return {
+      rows,
+      facts: {...facts, minCornerCount},
+      options,
+      isChoicePending: false,
+    };
+  }
   const parcel =
     parcelIndex === undefined ? undefined : facts.parcels[parcelIndex];
   if (!parcel) {

@@ -13,7 +13,10 @@ interface Props extends ReviewProps {
 export function ChoiceBanners({draft, derivation, onAsk}: Props) {
   const {t} = useTranslation();
   const {question, parcels, zoneId} = derivation;
-  const {parcelIndex} = draft.choices;
+  const {parcelIndex, isOneBoundary} = draft.choices;
+  const parcelActions = [
+    {label: t('review.change'), onPress: () => onAsk('parcel')},
+  ];
   return (
     <>
       {question === 'parcel' && (
@@ -38,9 +41,14 @@ export function ChoiceBanners({draft, derivation, onAsk}: Props) {
             name: formatParcelName(t, parcels[parcelIndex], parcelIndex),
             total: parcels.length,
           })}
-          actions={[
-            {label: t('review.change'), onPress: () => onAsk('parcel')},
-          ]}
+          actions={parcelActions}
+        />
+      )}
+      {isOneBoundary && (
+        <Banner
+          tone="neutral"
+          message={t('review.parcel.joined', {total: parcels.length})}
+          actions={parcelActions}
         />
       )}
       {zoneId && (
