@@ -1,5 +1,6 @@
 import {alignCells} from '../scan/alignCells';
 import type {Cell} from '../scan/line';
+import {MAX_HEADING_TOKEN_COUNT} from '../scan/line';
 import type {ScannedLine} from '../scan/scanPage';
 
 const ZONE_HEADING_PATTERN =
@@ -14,7 +15,9 @@ export function readZoneColumn(lines: readonly ScannedLine[]): string[] {
   let headings: readonly Cell[] = [];
   return lines.map(({line: {cells}, pairs}) => {
     if (pairs.length === 0) {
-      headings = cells.some(isZoneHeading) ? cells : headings;
+      const isHeading =
+        cells.length <= MAX_HEADING_TOKEN_COUNT && cells.some(isZoneHeading);
+      headings = isHeading ? cells : headings;
       return '';
     }
     const index = alignCells(cells, headings).findIndex(isZoneHeading);

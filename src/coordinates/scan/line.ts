@@ -29,6 +29,9 @@ export interface TokenRange {
   end: number;
 }
 
+/** Bounds the work on a heading, some of which is quadratic in its length. */
+export const MAX_HEADING_TOKEN_COUNT = 400;
+
 const MIN_PROSE_LETTER_COUNT = 20;
 const LETTERS_PER_IDEOGRAPH = 2;
 const MIN_ROW_DIGIT_COUNT = 3;

@@ -1,10 +1,10 @@
-import {groupBy, splitWhere} from '../../util/collections';
+import {findMode, groupBy, splitWhere} from '../../util/collections';
 import {findMentions} from '../heading/findMentions';
 import {hasBothAxes} from '../heading/selectHeadingLines';
 import {findAxisWord} from '../value/axisWords';
 import type {Token} from '../value/token';
 import {alignCells} from './alignCells';
-import {maskCells} from './line';
+import {maskCells, MAX_HEADING_TOKEN_COUNT} from './line';
 import type {Cell, Line} from './line';
 import {
   isBearingWord,
@@ -25,6 +25,8 @@ interface Columns {
 
 /** Excludes the bare degrees or minutes of a value that is split over columns. */
 const WHOLE_VALUE_PATTERN = /\d{5}|\d[^\dA-Za-z]{1,2}\d/;
+/** Allows for a misread letter. */
+const MIN_HEMISPHERE_SHARE = 0.75;
 const DETAIL_WORD_TESTS = [
   isBearingWord,
   isMetreUnit,
@@ -43,6 +45,7 @@ function listCellsWith(
 function isHeadingLine(line: Line): boolean {
   return (
     line.cells.length > 1 &&
+    line.tokens.length <= MAX_HEADING_TOKEN_COUNT &&
     !line.cells.some(({text}) => WHOLE_VALUE_PATTERN.test(text)) &&
     line.tokens.filter(token => token.type === 'number').length <
       line.cells.length / 2 &&
@@ -88,20 +91,24 @@ function listDetailCells(
     return values.length === 1 && WHOLE_VALUE_PATTERN.test(values[0].cell.text);
   });
   // A remark such as "Block B" may be all that tells two parcels apart.
-  const parcelCells = listCellsWith(row, isParcelWord);
+  const parcelCells = new Set(listCellsWith(row, isParcelWord));
   return isAligned
     ? alignedCells.filter(
         ({cell, heading}) =>
           detailHeadings.includes(heading) &&
-          !(remarkHeadings.includes(heading) && parcelCells.includes(cell)),
+          !(remarkHeadings.includes(heading) && parcelCells.has(cell)),
       )
     : [];
 }
 
-/** Hemisphere letters often have no heading, and then stand under the next one. */
+/** Hemisphere letters and signs often have no heading, and then stand under the next one. */
 function isHemisphereColumn(cells: readonly Cell[]): boolean {
-  const axes = cells.map(({text}) => findAxisWord(text)?.axis);
-  return axes.every(axis => axis !== undefined && axis === axes[0]);
+  const kinds = cells.map(({text}) =>
+    text === '-' ? 'sign' : findAxisWord(text)?.axis,
+  );
+  const usualKind = findMode(kinds);
+  const usualCount = kinds.filter(kind => kind && kind === usualKind).length;
+  return usualCount >= MIN_HEMISPHERE_SHARE * cells.length;
 }
 
 function maskTable([headingLine, ...rows]: Line[]): Line[] {

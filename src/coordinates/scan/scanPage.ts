@@ -9,7 +9,12 @@ import {findPairCandidates} from './findPairCandidates';
 import type {PairCandidate} from './findPairCandidates';
 import {findValueCandidates} from './findValueCandidates';
 import {joinWrappedLines} from './joinWrappedLines';
-import {isBlankLine, isMostlyDigits, readLine} from './line';
+import {
+  isBlankLine,
+  isMostlyDigits,
+  MAX_HEADING_TOKEN_COUNT,
+  readLine,
+} from './line';
 import type {Line} from './line';
 import {maskDetailColumns} from './maskDetailColumns';
 import {scoreConsensus} from './scoreConsensus';
@@ -35,7 +40,6 @@ interface ScanState {
 }
 
 const MAX_HEADING_LINE_COUNT = 12;
-const MAX_HEADING_TOKEN_COUNT = 400;
 
 /** True for the line `1 2 3 4` or `(2) (3)` that numbers the columns of a form. */
 function isColumnNumbering({tokens}: Line): boolean {
