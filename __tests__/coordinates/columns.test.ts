@@ -90,3 +90,20 @@ test('labels a position by the corner that its side runs to', () => {
     'Start: P1  5.2000  -55.2000\nFrom\tTo\tLatitude\tLongitude\nP1\tP2\t5.2000\t-55.1900';
   expect(deriveText(text).rows.map(row => row.label)).toEqual(['P1', 'P2']);
 });
+
+test.each([
+  'Punt Zijde Hoogte Noord Oost Afstand Hoek',
+  'S/N SIDE HEIGHT NORTH EAST DISTANCE ANGLE',
+  'S/N N E',
+])('takes the axis order from "%s"', heading => {
+  const text = `UTM 21N\n${heading}\n1 558737 690124`;
+  expect(deriveText(text).corners[0].axes).toEqual(['northing', 'easting']);
+});
+
+test('does not transpose rows that start with compass directions', () => {
+  const rows = ['W', 'N', 'NE', 'SE'].map((direction, index) =>
+    [direction, '11.03.2021', '982.40', ...SQUARE_DMS[index]].join('\t'),
+  );
+  const text = ['Course\tDate\tDistance\tLat N\tLon W', ...rows].join('\n');
+  expect(deriveText(text).rows).toHaveLength(4);
+});

@@ -90,6 +90,7 @@ describe('a position that is not a corner', () => {
       [HEADING, '0\t5.2050\t-55.2100\tBASE', ...SQUARE_ROWS].join('\n'),
       [0],
     ],
+    ['an unnamed last row', `${SQUARE_TABLE}\n\t5.2050\t-55.2100`, [4]],
     ['a cancelled row', `${SQUARE_TABLE}\n5\t5.2050\t-55.2100\tANULADO`, [4]],
     [
       'a second position on one row',

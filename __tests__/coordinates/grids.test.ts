@@ -180,3 +180,11 @@ test('a label is not taken for the missing value of its row', () => {
   );
   expect(rows[1]).toMatchObject({label: '2', values: ['699000', '?']});
 });
+
+test.each([
+  ['61 739.874', '60 750.468'],
+  ['9 739.874', '8 750.468'],
+])('keeps the thousands of the northing %s', (first, second) => {
+  const text = `Point\tNorthing\tEasting\n1\t${first}\t280 183.676\n2\t${second}\t283 105.946`;
+  expect(pastePages(text).rows[0].values).toEqual([first, '280 183.676']);
+});

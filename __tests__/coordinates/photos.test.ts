@@ -100,3 +100,9 @@ test('takes X= and Y= beside the values for headings', () => {
     derivePhoto('Suriname, UTM 21N\nA: X=693406; Y=562368').warnings,
   ).toEqual([]);
 });
+
+test('doubts the order of a from-to heading that lost a cell', () => {
+  const text =
+    'Nigeria\nFrom\tLon\tTo\tLat\tLon\n1\t9.2000\t7.1000\t2\t9.2100\t7.1000';
+  expect(derivePhoto(text).warnings).toEqual([{kind: 'axisOrder'}]);
+});

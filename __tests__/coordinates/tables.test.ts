@@ -59,6 +59,10 @@ describe('layouts', () => {
       WKT: `POLYGON((${formatRows('{lng} {lat}', SQUARE_DECIMALS, ', ')}))`,
       'WKT on several lines': `POLYGON ((\n${formatRows('{lng} {lat}', SQUARE_DECIMALS, ',\n')}\n))`,
       'WKT with heights': `PolygonZ ((${formatRows('{lng} {lat} 120', SQUARE_DECIMALS, ', ')}))`,
+      'hoek as the word for a corner': formatRows(
+        '{n}e hoek {lat}N {lng}W',
+        SQUARE_DMS,
+      ),
       GPX: formatRows('<wpt lon="{lng}" lat="{lat}"/>'),
       'geo URIs': formatRows('geo:{lat},{lng}?z=16'),
       'D M S as subheadings': `Pt\tLat D\tM\tS\tLon D\tM\tS\n${formatRows('{n}\t{lat}\t-{lng}', SPLIT_DMS)}`,
@@ -95,6 +99,11 @@ describe('layouts', () => {
     expect(getPositions(derivation)).toEqual(
       corners.map(corner => corner.map(Number)),
     );
+  });
+
+  test('takes the first N of a row with three letters as its label', () => {
+    const text = 'M 10.3197 W 10.4823 N 1665.89\nN 10.3156 W 10.4929 N 246.95';
+    expect(getPositions(deriveText(text))[1]).toEqual([10.4929, -10.3156]);
   });
 
   test('takes the X of a Roman series as a label', () => {

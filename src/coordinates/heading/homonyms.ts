@@ -26,6 +26,7 @@ function isOtherLetter(tokens: readonly Token[], index: number): boolean {
   const hasLaterLatitude = () =>
     tokens.some(
       (token, other) =>
+        other > index &&
         token.axisWord?.axis === 'lat' &&
         token.gap !== 'none' &&
         (token.cellIndex > 0 || other > index + 2 || tokens[1]?.text === '/'),

@@ -32,13 +32,17 @@ function findOrder(
   const groups = ORDER_SOURCES[unit].map(kind =>
     columns.filter(mention => mention.kind === kind),
   );
-  const first = [...groups, columns].find(hasBothAxes)?.[0];
-  return (
-    first && {
-      firstAxis: first.axis,
-      ...(first.kind === 'variable' && {isOrderAssumed: true}),
-    }
-  );
+  const group = [...groups, columns].find(hasBothAxes);
+  if (!group) {
+    return undefined;
+  }
+  const [{axis, kind}] = group;
+  // "Lon, Lat, Lon" has lost either its first heading or its last.
+  const lacksHeading = group.length === 3 && group[2].axis === axis;
+  return {
+    firstAxis: axis,
+    ...((kind === 'variable' || lacksHeading) && {isOrderAssumed: true}),
+  };
 }
 
 function findLineOrder(

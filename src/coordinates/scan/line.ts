@@ -6,7 +6,7 @@ import type {
 } from '../../reading/transcript';
 import {tokenizeCells} from '../value/tokenize';
 import type {Token} from '../value/token';
-import {isCornerWord} from './vocabulary';
+import {isCornerWord, isDetailHeading} from './vocabulary';
 
 export interface Cell extends TranscriptCell {
   /** The region of the printed line that the cell is on. */
@@ -41,6 +41,17 @@ export function isIdeograph(token: Token): boolean {
   return token.type === 'word' && token.text >= '\u4e00';
 }
 
+/** True for `Point Side Height North East`: headings with only spaces between them. */
+function isUnsplitHeading(tokens: readonly Token[]): boolean {
+  return (
+    tokens.every(
+      ({type, text}) => type !== 'number' && !/^[a-z]{2}/.test(text),
+    ) &&
+    tokens.filter(token => token.axisWord).length >= 2 &&
+    (isCornerWord(tokens[0]) || tokens.some(isDetailHeading))
+  );
+}
+
 /** A row with a long remark is not prose: its numbers have cells of their own. */
 function detectProse(
   cells: readonly Cell[],
@@ -59,7 +70,8 @@ function detectProse(
   }
   return (
     letterCounts.some(count => count >= MIN_PROSE_LETTER_COUNT) &&
-    letterCounts.filter(count => count === 0).length < 2
+    letterCounts.filter(count => count === 0).length < 2 &&
+    !isUnsplitHeading(tokens)
   );
 }
 

@@ -7,13 +7,10 @@ import {alignCells} from './alignCells';
 import {maskCells, MAX_HEADING_TOKEN_COUNT} from './line';
 import type {Cell, Line} from './line';
 import {
-  isBearingWord,
-  isMetreUnit,
+  isDetailHeading,
   isNextCornerHeading,
   isParcelWord,
-  isQuantityWord,
   isRemarkHeading,
-  isSurveyHeading,
 } from './vocabulary';
 
 interface Columns {
@@ -27,13 +24,6 @@ interface Columns {
 const WHOLE_VALUE_PATTERN = /\d{5}|\d[^\dA-Za-z]{1,2}\d/;
 /** Allows for a misread letter. */
 const MIN_HEMISPHERE_SHARE = 0.75;
-const DETAIL_WORD_TESTS = [
-  isBearingWord,
-  isMetreUnit,
-  isQuantityWord,
-  isRemarkHeading,
-  isSurveyHeading,
-];
 
 function listCellsWith(
   {cells, tokens}: Line,
@@ -60,9 +50,7 @@ function readColumns(line: Line): Columns {
   const rightHeadings = cells.slice(
     cells.indexOf(axisHeadings[axisHeadings.length - 1]) + 1,
   );
-  const detailCells = listCellsWith(line, token =>
-    DETAIL_WORD_TESTS.some(isKind => isKind(token)),
-  );
+  const detailCells = listCellsWith(line, isDetailHeading);
   const nextCornerCells = listCellsWith(line, isNextCornerHeading);
   return {
     headings: cells,

@@ -66,6 +66,17 @@ function spansCells(tokens: readonly Token[], {start, end}: Numeral): boolean {
   return tokens[start].cellIndex !== tokens[end - 1].cellIndex;
 }
 
+/** True for the `739.874` of a cell `9 739.874`. Only the first cell can hold a label. */
+function skipsThousands(tokens: readonly Token[], {start}: Numeral): boolean {
+  const {cellIndex, gap, text} = tokens[start];
+  return (
+    cellIndex > 0 &&
+    gap === 'space' &&
+    tokens[start - 1].gap === 'cell' &&
+    /^\d{1,3} \d{3}[.,]/.test(`${tokens[start - 1].text} ${text}`)
+  );
+}
+
 function scoreMetres(
   tokens: readonly Token[],
   first: Numeral,
@@ -78,6 +89,7 @@ function scoreMetres(
     Math.min(first.magnitude, second.magnitude) >= MIN_GRID_VALUE_M;
   if (
     !(fitsUtm || areLarge) ||
+    skipsThousands(tokens, first) ||
     [first, second].every(({start}) =>
       SHORT_DECIMAL_PATTERN.test(tokens[start].text),
     )

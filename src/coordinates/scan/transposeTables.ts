@@ -27,6 +27,14 @@ function getLineAxis({cells, tokens}: Line): GeoAxis | undefined {
     : undefined;
 }
 
+function namesAxisColumns(line: Line | undefined): boolean {
+  const axisNames = (line?.tokens ?? []).filter(
+    ({axisWord, cellIndex}) =>
+      cellIndex > 0 && axisWord && axisWord.kind !== 'compass',
+  );
+  return axisNames.length >= 2;
+}
+
 /** Two rows labelled N and O, or X and Y, in a longer table are not axes. */
 function isTransposedPair(lines: readonly Line[], index: number): boolean {
   const [first, second] = [lines[index], lines[index + 1]];
@@ -39,7 +47,8 @@ function isTransposedPair(lines: readonly Line[], index: number): boolean {
     Boolean(secondAxis) &&
     firstAxis !== secondAxis &&
     first.cells.length === second.cells.length &&
-    !followsLetteredRow
+    !followsLetteredRow &&
+    !namesAxisColumns(lines[index - 1])
   );
 }
 

@@ -51,7 +51,12 @@ export function dropUnconfirmedAffixes(
   style: LineStyle,
 ): [ValueCandidate, ValueCandidate] {
   if (first.suffix || second.prefix) {
-    return [first, second];
+    // Row N of `N 10.3 W 10.4 N` has a letter to spare.
+    const hasSpareLabel =
+      second.suffix &&
+      first.prefix?.outerIndex === 0 &&
+      isCornerName(tokens[0].text, first.prefix, style);
+    return [hasSpareLabel ? {...first, prefix: undefined} : first, second];
   }
   const {prefix} = first;
   const {suffix} = second;

@@ -29,7 +29,7 @@ export const isMetreUnit = createMatcher(
 export const isBearingWord = createMatcher(
   'bearing bearings azimuth azimuths angle declination',
   'azimut azimute azimutes rumbo rumbos rumo angulo gisement declinaison',
-  'richting koers hoek arah sudut 角',
+  'richting koers arah sudut 角',
 );
 
 export const isQuantityWord = createMatcher(
@@ -38,9 +38,9 @@ export const isQuantityWord = createMatcher(
 );
 
 /** Heads a column of sides, neighbours, heights or dates. */
-export const isSurveyHeading = createMatcher(
+const isSurveyHeading = createMatcher(
   'side line leg course length dist adjoining adjoiner neighbour neighbor elev alt height z date time',
-  'zijde belending belendingen cote longueur riverain',
+  'zijde hoek belending belendingen cote longueur riverain',
   'lado colindante colindancia altura fecha confrontante confrontacao confrontacoes data',
   'sisi tinggi elevasi tanggal 边 距 高 邻 日',
 );
@@ -55,6 +55,17 @@ export const isRemarkHeading = createMatcher(
   'opmerking opmerkingen omschrijving toelichting observation observations',
   'observacion observaciones descripcion observacao observacoes descricao obs keterangan ket 备',
 );
+
+/** Heads a column that holds neither a label nor a coordinate. */
+export function isDetailHeading(token: Token): boolean {
+  return [
+    isBearingWord,
+    isMetreUnit,
+    isQuantityWord,
+    isRemarkHeading,
+    isSurveyHeading,
+  ].some(isKind => isKind(token));
+}
 
 /** Precedes the name of a corner. */
 export const isCornerWord = createMatcher(

@@ -86,6 +86,15 @@ function findNumberedReferences(entries: readonly Entry[]): Entry[] {
     .map(([end]) => end);
 }
 
+/** Finds a last row that has no label where every other row has one. */
+function findUnlabelledLastRow(entries: readonly Entry[]): Entry[] {
+  const index = entries.findIndex(entry => entry.label === '');
+  const isTable = entries.every(
+    ({source, lead}) => !source.line.isProse && lead.start === 0,
+  );
+  return isTable && index === entries.length - 1 ? [entries[index]] : [];
+}
+
 /** Drops tie points and centre points, and flags other positions outside the list. */
 export function removeNonCorners(
   entries: Entry[],
@@ -97,7 +106,10 @@ export function removeNonCorners(
   const seriesPositions = listSeriesPositions(entries);
   const titlesByEntry = findEntriesOutsideTable(entries, lines);
   const landmarks = new Set(findLandmarks(entries));
-  const numberedReferences = findNumberedReferences(entries);
+  const suspectEnds = [
+    ...findNumberedReferences(entries),
+    ...findUnlabelledLastRow(entries),
+  ];
   return entries.flatMap((entry, index) => {
     const seriesPosition = seriesPositions[index];
     const context = {
@@ -119,7 +131,7 @@ export function removeNonCorners(
     }
     const isStray =
       isPossiblyNoCorner(entry, context) ||
-      numberedReferences.includes(entry) ||
+      suspectEnds.includes(entry) ||
       isCancelledRow(entry);
     return isStray ? {...entry, isDoubtful: true, isStray} : entry;
   });

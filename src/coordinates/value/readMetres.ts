@@ -8,8 +8,8 @@ const PLAIN_PATTERN = /^(\d+)(?:[.,](\d+))?$/;
 /** Finer than a tenth of a millimetre: such a number is in degrees. */
 const DEGREES_PATTERN = /^\d{1,3}[.,]\d{5}/;
 const GROUPED_PATTERNS = [
-  // Millions: 8.868.396,331 and 9 302,304.065
-  /^(\d{1,2}(?: \d{3}[ .,]|\.\d{3}\.|,\d{3},)\d{3})(?:[.,](\d+))?$/,
+  // Millions: 8.868.396,331 and 9 302,304.065, but not 61 739.874
+  /^((?:\d{1,2}(?: \d{3} |\.\d{3}\.|,\d{3},)|(?:\d|10) \d{3}[.,])\d{3})(?:[.,](\d+))?$/,
   // Thousands: 310,840 and 681.276.54
   /^(\d{1,3}[ .,]\d{3})(?:[.,](\d+))?$/,
 ];
