@@ -20,6 +20,7 @@ describe('a paper with more corners than positions', () => {
       'a last side that leads to a further corner': `${SQUARE_TABLE}\t4-5`,
       'a named corner with no position': `${PROSE}, thence to point E on the river bank.`,
       'blank values': `${PROSE}, thence to latitude ... and longitude ...`,
+      'two parallels and two meridians': `Begrensd door de parallel van 4°40' N.B., de meridiaan van 55°11' W.L., de parallel van 4°37' N.B. en de meridiaan van 55°15' W.L.`,
       'a circle': `A circle of radius 500 m around 5°12'00"N 55°12'00"W`,
       'one post and distances': `From the post at 5°12'00"N 55°12'00"W, thence 900 metres along the creek.`,
     }),
@@ -91,6 +92,11 @@ describe('a position that is not a corner', () => {
       [0],
     ],
     ['an unnamed last row', `${SQUARE_TABLE}\n\t5.2050\t-55.2100`, [4]],
+    [
+      'a row of another type',
+      `${formatRows('{n} Sommet {lat} {lng}')}\n5 Puits 5.2050 -55.2100`,
+      [4],
+    ],
     ['a cancelled row', `${SQUARE_TABLE}\n5\t5.2050\t-55.2100\tANULADO`, [4]],
     [
       'a second position on one row',

@@ -63,6 +63,14 @@ describe('layouts', () => {
         '{n}e hoek {lat}N {lng}W',
         SQUARE_DMS,
       ),
+      'mn and s as marks': formatRows('{n} {lat} Nord {lng} Ouest', SQUARE_DMS)
+        .replaceAll("'", ' mn ')
+        .replaceAll('"', ' s'),
+      'sides with both of their ends': SQUARE_DECIMALS.map((corner, index) =>
+        [`L${index + 1}`, ...corner, ...SQUARE_DECIMALS[(index + 1) % 4]].join(
+          '\t',
+        ),
+      ).join('\n'),
       GPX: formatRows('<wpt lon="{lng}" lat="{lat}"/>'),
       'geo URIs': formatRows('geo:{lat},{lng}?z=16'),
       'D M S as subheadings': `Pt\tLat D\tM\tS\tLon D\tM\tS\n${formatRows('{n}\t{lat}\t-{lng}', SPLIT_DMS)}`,

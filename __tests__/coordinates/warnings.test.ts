@@ -81,6 +81,7 @@ test.each([
   ['doubt', `50 34' 51"N 70 02' 48"E`],
   ['notation', 'In graden en minuten\nPunt  N.B.  W.L.\nA  4.41  55.22'],
   ['hemisphere', 'Uganda\nA-0.60636, 31.65759\nB-0.60547, 31.67710'],
+  ['datum', `Referidas a Córrego Alegre\n${SQUARE_TABLE}`],
   ['sea', '5.2000, 55.2000'],
   ['axisOrder', 'Sample\tAu\tCu\nA\t1.08\t20.12\nB\t1.29\t20.10'],
   ['hemisphere', `1\t0°00'20"N\t36°E\n2\t0°00'30"\t36°E`],

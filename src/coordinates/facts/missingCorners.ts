@@ -13,7 +13,7 @@ const CONTINUATION_PATTERN =
   /\b(?:continued|continues (?:on|over)|overleaf|read more|vervolg\b|z\.o\.z|a suivre|suite (?:du tableau|page|a la page|au verso)|continua(?:cion|cao)?(?:\W*$| (?:en|na|no)\b)|bersambung)|续下页|见下页/m;
 /** The words of a boundary that is constructed from one or two positions. */
 const CONSTRUCTION_PATTERN =
-  /\b(?:thence|vandaar|de alli|dai\b|radius|straal|rayon|raio|circle|cirkel|circulo|rec?tang|rechthoek|persegi panjang)|半径|矩形/;
+  /\b(?:thence|vandaar|de alli|dai\b|parall?el|meridi|radius|straal|rayon|raio|circle|cirkel|circulo|rec?tang|rechthoek|persegi panjang)|半径|矩形/;
 const BLANK_VALUE_PATTERN =
   /\b(?:latitude?|longitude?) ?(?:\.\.\.|…|__|\?|[[(](?:illegible|illisible|ileg))/;
 

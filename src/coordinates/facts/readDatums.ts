@@ -22,7 +22,7 @@ const LOOKALIKES: Record<string, string> = {
 const MIN_FUZZY_LENGTH = 8;
 const MIN_UNBOUNDED_LENGTH = 6;
 const CONTEXT_WORD =
-  'datum|utm|stelsel|systeem|system|sistema|grid|ellips|\\btm\\b|coordina|coordena';
+  'datum|utm|stelsel|systeem|system|sistema|grid|ellips|\\btm\\b|coordina|coordena|referid|referenciad';
 const CONTEXT_BEFORE_PATTERN = new RegExp(
   `(?:${CONTEXT_WORD})[^\\d.,]{0,24}$|(?:utm|zone) ?\\d\\d ?[a-z]?\\W*$`,
 );

@@ -64,7 +64,13 @@ function isRestatement(previous: Entry, next: Entry): boolean {
   const [a, b] = previous.position;
   const [c, d] = next.position;
   if (!previous.source.line.isProse && !next.source.line.isProse) {
-    return a === c && b === d && previous.label === next.label;
+    const isUnlabelledLineEnd =
+      previous.label === '' && previous.lead.start > 0;
+    return (
+      a === c &&
+      b === d &&
+      (previous.label === next.label || isUnlabelledLineEnd)
+    );
   }
   const lacksLetter = [previous, next].some(
     ({values}) => values.filter(text => /[A-Z]$/.test(text)).length === 1,

@@ -1,4 +1,6 @@
+import {MIN_POLYGON_POINT_COUNT} from '../../claims/point';
 import {getLineText} from '../scan/line';
+import {isCornerWord} from '../scan/vocabulary';
 import {foldText} from '../value/normalizeText';
 import {getLeadText} from './entry';
 import type {Entry} from './entry';
@@ -45,4 +47,22 @@ export function isCancelledRow({source: {line, pairs}}: Entry): boolean {
   return (
     pairs.length === 1 && CANCELLATION_PATTERN.test(foldText(getLineText(line)))
   );
+}
+
+/** Finds the rows typed "Shaft" or "Camp" in a table where others are typed "Corner". */
+export function findRowsOfOtherType(entries: readonly Entry[]): Entry[] {
+  const typeWords = entries.map(({source: {line}, lead}) =>
+    line.tokens
+      .slice(lead.start, lead.end)
+      .filter(({type, text}) => type === 'word' && text.length > 2),
+  );
+  if (typeWords.some(words => words.length !== 1)) {
+    return [];
+  }
+  const otherRows = entries.filter(
+    (_, index) => !isCornerWord(typeWords[index][0]),
+  );
+  return entries.length - otherRows.length >= MIN_POLYGON_POINT_COUNT
+    ? otherRows
+    : [];
 }

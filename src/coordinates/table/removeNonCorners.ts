@@ -5,6 +5,7 @@ import {findEntriesOutsideTable, listSeriesPositions} from './entryContext';
 import type {SeriesPosition} from './entryContext';
 import {findLandmarks} from './findLandmarks';
 import {
+  findRowsOfOtherType,
   hasReferenceRemark,
   isCalledReference,
   isCancelledRow,
@@ -106,10 +107,11 @@ export function removeNonCorners(
   const seriesPositions = listSeriesPositions(entries);
   const titlesByEntry = findEntriesOutsideTable(entries, lines);
   const landmarks = new Set(findLandmarks(entries));
-  const suspectEnds = [
+  const suspectRows = new Set([
     ...findNumberedReferences(entries),
     ...findUnlabelledLastRow(entries),
-  ];
+    ...findRowsOfOtherType(entries),
+  ]);
   return entries.flatMap((entry, index) => {
     const seriesPosition = seriesPositions[index];
     const context = {
@@ -131,7 +133,7 @@ export function removeNonCorners(
     }
     const isStray =
       isPossiblyNoCorner(entry, context) ||
-      suspectEnds.includes(entry) ||
+      suspectRows.has(entry) ||
       isCancelledRow(entry);
     return isStray ? {...entry, isDoubtful: true, isStray} : entry;
   });

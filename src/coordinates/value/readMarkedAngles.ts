@@ -8,7 +8,7 @@ interface Part {
   end: number;
 }
 
-/** Reads the letters that are marks only in context: `5o12'`, `5d12m30s`. */
+/** Reads the letters that are marks only in context: `5o12'`, `5d12m30s`, `5° 12 mn 30 s`. */
 function readLetterMark(
   tokens: readonly Token[],
   index: number,
@@ -24,8 +24,10 @@ function readLetterMark(
     case 'm':
     case 'M':
       return previousMark === 'd' ? 'minute' : undefined;
+    case 'mn':
+      return previousMark === '°' ? 'minute' : undefined;
     case 's':
-      return previousMark === 'm' ? 'second' : undefined;
+      return /^m(?:i?n)?$/.test(previousMark) ? 'second' : undefined;
     case 'S':
       return previousMark === 'm' && tokens[index + 1]?.axisWord?.direction
         ? 'second'
@@ -43,7 +45,7 @@ export function readMark(
     return undefined;
   }
   const {type, text, mark} = tokens[index];
-  return type === 'word' && text.length === 1
+  return type === 'word' && (text.length === 1 || text === 'mn')
     ? readLetterMark(tokens, index)
     : mark;
 }
