@@ -107,3 +107,10 @@ test('does not transpose rows that start with compass directions', () => {
   const text = ['Course\tDate\tDistance\tLat N\tLon W', ...rows].join('\n');
   expect(deriveText(text).rows).toHaveLength(4);
 });
+
+test.each([
+  ['V1\t11.5000\t7.2000 W', [11.5, -7.2]],
+  ['R-1\t26.1000\t13.8000 S', [-13.8, 26.1]],
+])('keeps the only hemisphere letter of %j', (text, expectedPosition) => {
+  expect(getPositions(deriveText(text))).toEqual([expectedPosition]);
+});

@@ -31,7 +31,11 @@ function isCornerName(
 }
 
 /** True for the E of the side `E-F`, and for an E that follows the position of corner D. */
-function namesAdjacentCorner(tokens: readonly Token[], index: number): boolean {
+function namesAdjacentCorner(
+  tokens: readonly Token[],
+  index: number,
+  {getPageLetters}: LineStyle,
+): boolean {
   const {text} = tokens[index];
   const next = tokens.at(index + 1);
   const startsLongerName =
@@ -40,7 +44,13 @@ function namesAdjacentCorner(tokens: readonly Token[], index: number): boolean {
   const followsLabel = tokens
     .slice(Math.max(0, index - MAX_LABEL_OFFSET), index)
     .some(token => token.text === previousLetter && token.gap !== 'none');
-  return text.length === 1 && (startsLongerName || followsLabel);
+  // The V of the labels V1 and V2 is no corner before W, since no U precedes it.
+  const isLetteredSeries = () =>
+    getPageLetters().has(String.fromCharCode(text.charCodeAt(0) - 2));
+  return (
+    text.length === 1 &&
+    (startsLongerName || (followsLabel && isLetteredSeries()))
+  );
 }
 
 /** Drops an outer word that the other value does not confirm: a label, or a remark. */
@@ -78,7 +88,7 @@ export function dropUnconfirmedAffixes(
   const isOtherCorner =
     suffix &&
     suffix.distance > 0 &&
-    namesAdjacentCorner(tokens, suffix.outerIndex);
+    namesAdjacentCorner(tokens, suffix.outerIndex, style);
   return [
     isLabel || isCaption ? {...first, prefix: undefined} : first,
     isRemark || isOtherCorner ? {...second, suffix: undefined} : second,
